@@ -1,0 +1,15 @@
+/**
+ * A failure whose message is written for the user. `code` identifies the failure for callers that
+ * offer a specific action. Every other Error has a technical message that no screen shows.
+ */
+export class UserError extends Error {
+  constructor (code, message, options) {
+    super(message, options)
+    this.name = 'UserError'
+    this.code = code
+  }
+}
+
+export function getUserMessage (error, fallbackMessage) {
+  return error instanceof UserError ? error.message : fallbackMessage
+}
