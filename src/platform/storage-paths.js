@@ -12,6 +12,7 @@ export function createStoragePaths ({ documentsDirectory, cacheDirectory }) {
     segmentsDirectory: resolvePath(`${DATA_DIRECTORY}/segments`),
     downloadsDirectory: resolvePath(`${DATA_DIRECTORY}/downloads`),
     shareDirectory: `${cacheDirectory}/share`,
+    getSegmentDirectory: recordingId => resolvePath(`${DATA_DIRECTORY}/segments/${recordingId}`),
     getRelativeRecordingPath: recordingId => `${DATA_DIRECTORY}/recordings/${recordingId}.m4a`
   }
 }

@@ -1,0 +1,24 @@
+import { createSearchKey } from '#src/common/text.js'
+import { defineTable } from './table.js'
+
+const table = defineTable({ tableName: 'markers' })
+
+const COLUMNS = 'id, recording_id, position_ms, label, created_at'
+
+const addSearchKey = fields => 'label' in fields ? { ...fields, searchKey: createSearchKey(fields.label) } : fields
+
+export const { getRow: getMarker, deleteRow: deleteMarker } = table
+export const insertMarker = (database, marker) => table.insertRow(database, addSearchKey(marker))
+export const updateMarker = (database, markerId, changes) => table.updateRow(database, markerId, addSearchKey(changes))
+
+export function listMarkers (database, recordingId) {
+  return table.selectAll(database, `SELECT ${COLUMNS} FROM markers WHERE recording_id = ? ORDER BY position_ms`, [recordingId])
+}
+
+export function searchMarkers (database, recordingId, searchKey) {
+  return table.selectAll(
+    database,
+    `SELECT ${COLUMNS} FROM markers WHERE recording_id = ? AND instr(search_key, ?) ORDER BY position_ms`,
+    [recordingId, searchKey]
+  )
+}

@@ -1,0 +1,87 @@
+import { createSerialQueue } from '#src/common/serial-queue.js'
+import { ANDROID_NOTIFICATION_DEFAULTS } from './notifications.js'
+
+// Owners in priority order, with their Android ServiceInfo.FOREGROUND_SERVICE_TYPE_* values.
+const SERVICE_TYPES = { recording: 128, playback: 2, transfer: 1 }
+
+// Values of react-native-notify-kit's AndroidImportance and AndroidVisibility.
+const IMPORTANCE_DEFAULT = 3
+const VISIBILITY_PUBLIC = 1
+
+const NOTIFICATION_ID = 'foreground-service'
+const CHANNEL = { id: 'activity', name: 'Recording, playback and uploads', importance: IMPORTANCE_DEFAULT, vibration: false }
+
+// Android parses notification text as HTML.
+function escapeHtml (text) {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+}
+
+/**
+ * Owns Android's one foreground service, and does nothing on iOS. The service starts or changes its
+ * types only while the app is active, because Android crashes an app that does so in the background.
+ */
+export function createForegroundService ({ notifications: nativeNotifications, platformName, appState }) {
+  if (platformName !== 'android') return { show: async () => {}, hide: async () => {} }
+
+  const contentByOwner = new Map()
+  const enqueue = createSerialQueue()
+  let runningTypes = []
+
+  function displayNotification ({ title, body, actions = [], chronometerEpochMs, progressPercent }) {
+    return nativeNotifications.displayNotification({
+      id: NOTIFICATION_ID,
+      title: escapeHtml(title),
+      body: escapeHtml(body),
+      android: {
+        ...ANDROID_NOTIFICATION_DEFAULTS,
+        channelId: CHANNEL.id,
+        asForegroundService: true,
+        foregroundServiceTypes: runningTypes,
+        visibility: VISIBILITY_PUBLIC,
+        ongoing: true,
+        autoCancel: false,
+        onlyAlertOnce: true,
+        actions: actions.map(action => ({ title: action.title, pressAction: { id: action.id } })),
+        ...(chronometerEpochMs !== undefined && { timestamp: chronometerEpochMs, showChronometer: true }),
+        ...(progressPercent !== undefined && { progress: { max: 100, current: progressPercent } })
+      }
+    })
+  }
+
+  async function updateService () {
+    if (contentByOwner.size > 0 && runningTypes.length === 0) await nativeNotifications.createChannel(CHANNEL)
+
+    const owners = Object.keys(SERVICE_TYPES).filter(owner => contentByOwner.has(owner))
+    if (owners.length === 0) {
+      if (runningTypes.length > 0) await nativeNotifications.stopForegroundService()
+      runningTypes = []
+      return
+    }
+
+    if (appState.isActive()) runningTypes = owners.map(owner => SERVICE_TYPES[owner])
+    if (runningTypes.length > 0) await displayNotification(contentByOwner.get(owners[0]))
+  }
+
+  // A failed notification must not fail the recording, playback or transfer that it describes.
+  const scheduleUpdate = () => enqueue(updateService).catch(error => console.warn('Foreground service update failed', error))
+
+  // The task keeps JavaScript timers running in the background. stopForegroundService ends the service.
+  nativeNotifications.registerForegroundService(() => new Promise(() => {}))
+  appState.onForeground(scheduleUpdate)
+
+  return {
+    /**
+     * Keeps the service running for `owner`: 'recording', 'playback' or 'transfer'. `content` is
+     * `{ title, body, actions?: [{ id, title }], chronometerEpochMs?, progressPercent? }`.
+     */
+    show (owner, content) {
+      contentByOwner.set(owner, content)
+      return scheduleUpdate()
+    },
+
+    hide (owner) {
+      contentByOwner.delete(owner)
+      return scheduleUpdate()
+    }
+  }
+}
