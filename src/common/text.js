@@ -1,5 +1,4 @@
 // Combining accents (Latin, Greek, Cyrillic), Hebrew points and Arabic vowel marks.
-// eslint-disable-next-line no-misleading-character-class
 const DIACRITICS = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f]/g
 
 // eslint-disable-next-line no-control-regex
