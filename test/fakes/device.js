@@ -17,6 +17,7 @@ import { createFakeSound } from './sound.js'
 import { createFakeSpeaker } from './speaker.js'
 import { createFakeSqlite, loadSqlJs } from './sqlite.js'
 import { createFakeStorage } from './storage.js'
+import { createFakeSystemUi } from './system-ui.js'
 import { fakeUuid } from './uuid.js'
 
 /**
@@ -43,6 +44,7 @@ export async function createFakeDevice ({
   const notifications = createFakeNotifications({ platform, app, microphonePermission })
   const share = createFakeShare({ platform, storage, onShare })
   const haptics = createFakeHaptics()
+  const systemUi = createFakeSystemUi()
   const network = createFakeNetwork({ transport, platform })
   const keychain = createFakeKeychain()
   const browser = createFakeBrowser({ platform })
@@ -97,6 +99,7 @@ export async function createFakeDevice ({
       platformName: platform,
       AppState: app.createModule(newProcess),
       XMLHttpRequest,
+      ...systemUi.createModules(newProcess),
       ...sound.audio.createModules(newProcess),
       authorize: bindCall(browser.authorize),
       createSound: () => sound.createSound(newProcess),
@@ -143,6 +146,7 @@ export async function createFakeDevice ({
     notifications,
     share,
     haptics,
+    systemUi,
     network,
     keychain,
     browser

@@ -10,6 +10,7 @@ export function createFakeSoundPlayer ({ platform, clock, events, storage, engin
   const isIos = platform === 'ios'
   const closedSpans = []
   let lastPlayback = null
+  let seekDelayMs = 0
 
   const getOpenSpan = ({ path, spanStartMs, track, speed }) => ({ path, startMs: spanStartMs, endMs: track.getPositionMs(), speed })
   const isPlaying = () => lastPlayback?.isPlaying ?? false
@@ -138,7 +139,10 @@ export function createFakeSoundPlayer ({ platform, clock, events, storage, engin
       },
 
       seekToPlayer (positionMs) {
-        splitSpan(getPlayback(), () => playback.track.seek(isIos ? positionMs : Math.trunc(positionMs)))
+        const target = getPlayback()
+        const applySeek = () => splitSpan(target, () => target.track.seek(isIos ? positionMs : Math.trunc(positionMs)))
+        if (isIos || seekDelayMs === 0) applySeek()
+        else clock.setTimeout(applySeek, seekDelayMs)
         return `Seeked to ${positionMs}ms`
       },
 
@@ -174,6 +178,9 @@ export function createFakeSoundPlayer ({ platform, clock, events, storage, engin
     getPlayedSpans () {
       return [...closedSpans, ...(isPlaying() ? [getOpenSpan(lastPlayback)] : [])].filter(span => span.endMs > span.startMs)
     },
+
+    /** On Android, a seek takes effect this long after it resolves. The default is 0. */
+    setSeekDelayMs (delayMs) { seekDelayMs = delayMs },
 
     /** A decoder error: the player is released and no event reports it. */
     failPlayback: () => events.emit('playbackFailed')

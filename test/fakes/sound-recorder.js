@@ -118,6 +118,7 @@ export function createFakeSoundRecorder ({ platform, clock, events, storage, eng
       },
 
       async stopRecorder () {
+        stopTimer()
         if (recording === null) return lastUrl
         const { path } = recording
         await endCapture()
