@@ -1,5 +1,6 @@
+import { runBestEffort } from '#src/common/best-effort.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
-import { ANDROID_NOTIFICATION_DEFAULTS } from './notifications.js'
+import { ANDROID_NOTIFICATION_DEFAULTS, escapeHtml } from './notifications.js'
 
 // Owners in priority order, with their Android ServiceInfo.FOREGROUND_SERVICE_TYPE_* values.
 const SERVICE_TYPES = { recording: 128, playback: 2, transfer: 1 }
@@ -10,11 +11,6 @@ const VISIBILITY_PUBLIC = 1
 
 const NOTIFICATION_ID = 'foreground-service'
 const CHANNEL = { id: 'activity', name: 'Recording, playback and uploads', importance: IMPORTANCE_DEFAULT, vibration: false }
-
-// Android parses notification text as HTML.
-function escapeHtml (text) {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
-}
 
 /**
  * Owns Android's one foreground service, and does nothing on iOS. The service starts or changes its
@@ -27,7 +23,7 @@ export function createForegroundService ({ notifications: nativeNotifications, p
   const enqueue = createSerialQueue()
   let runningTypes = []
 
-  function displayNotification ({ title, body, actions = [], chronometerEpochMs, progressPercent }) {
+  function displayNotification ({ title, body, actions = [], chronometerEpochMs, progressPercent }, types) {
     return nativeNotifications.displayNotification({
       id: NOTIFICATION_ID,
       title: escapeHtml(title),
@@ -36,7 +32,7 @@ export function createForegroundService ({ notifications: nativeNotifications, p
         ...ANDROID_NOTIFICATION_DEFAULTS,
         channelId: CHANNEL.id,
         asForegroundService: true,
-        foregroundServiceTypes: runningTypes,
+        foregroundServiceTypes: types,
         visibility: VISIBILITY_PUBLIC,
         ongoing: true,
         autoCancel: false,
@@ -58,14 +54,18 @@ export function createForegroundService ({ notifications: nativeNotifications, p
       return
     }
 
-    if (appState.isActive()) runningTypes = owners.map(owner => SERVICE_TYPES[owner])
-    if (runningTypes.length > 0) await displayNotification(contentByOwner.get(owners[0]))
+    const types = appState.isActive() ? owners.map(owner => SERVICE_TYPES[owner]) : runningTypes
+    if (types.length === 0) return
+    await displayNotification(contentByOwner.get(owners[0]), types)
+    // Only after success: otherwise the next update would repeat a failed start from the background.
+    runningTypes = types
   }
 
   // A failed notification must not fail the recording, playback or transfer that it describes.
-  const scheduleUpdate = () => enqueue(updateService).catch(error => console.warn('Foreground service update failed', error))
+  const scheduleUpdate = () => runBestEffort('Updating the foreground service', () => enqueue(updateService))
 
-  // The task keeps JavaScript timers running in the background. stopForegroundService ends the service.
+  // The task keeps JavaScript timers running in the background. It never resolves, because notify-kit
+  // would then reset the service's state, even if the service has been started again meanwhile.
   nativeNotifications.registerForegroundService(() => new Promise(() => {}))
   appState.onForeground(scheduleUpdate)
 

@@ -1,0 +1,78 @@
+// The recorder's observable state. `format`, `input` and `problem` keep their identity while unchanged.
+
+import { createObservableState } from '#src/common/observable-state.js'
+import { isSameFormat } from './formats.js'
+import { isLowQualityInput } from './input-router.js'
+import { PROBLEMS } from './messages.js'
+import { SILENCE_DB } from './signal-monitor.js'
+import { LOW_SPACE_BYTES } from './storage-rules.js'
+
+const IDLE_STATE = {
+  status: 'idle',
+  recordingId: null,
+  positionMs: 0,
+  recentLevels: '',
+  levelDb: SILENCE_DB,
+  peakDb: SILENCE_DB,
+  format: null,
+  input: null,
+  isLowQualityInput: false,
+  remainingMs: null,
+  problem: null
+}
+
+export function createRecorderState () {
+  const { getState, setState, subscribe } = createObservableState(IDLE_STATE)
+  // The sources of `problem`, in priority order.
+  let statusProblem = null
+  let signalWarning = null
+  let isSpaceLow = false
+
+  function update (changes) {
+    const status = changes.status ?? getState().status
+    const isCapturing = status === 'recording' || status === 'paused'
+    const problem = statusProblem ?? PROBLEMS[signalWarning] ?? (isCapturing && isSpaceLow ? PROBLEMS.lowSpace : null)
+    setState({ ...changes, problem })
+  }
+
+  function reset (changes) {
+    statusProblem = signalWarning = null
+    isSpaceLow = false
+    setState({ ...IDLE_STATE, ...changes })
+  }
+
+  const getFormatChange = format => isSameFormat(format, getState().format) ? {} : { format }
+
+  function getPositionChanges (capture, positionMs = capture.getPositionMs()) {
+    return { positionMs, recentLevels: capture.getRecentLevels(positionMs) }
+  }
+
+  return {
+    getState,
+    subscribe,
+    setIdle: () => reset({}),
+    setStarting: capture => reset({ status: 'starting', recordingId: capture.recordingId, format: capture.getFormat() }),
+
+    /** `problem` explains the status, and is shown until the next call. */
+    setStatus (status, capture, problem = null) {
+      statusProblem = problem
+      signalWarning = null
+      update({ status, levelDb: SILENCE_DB, peakDb: SILENCE_DB, ...getPositionChanges(capture), ...getFormatChange(capture.getFormat()) })
+    },
+
+    setLevel (capture, { positionMs, levelDb, peakDb, warning }) {
+      signalWarning = warning
+      update({ levelDb, peakDb, ...getPositionChanges(capture, positionMs) })
+    },
+
+    setUsage ({ availableBytes, format, limit }) {
+      if (availableBytes !== undefined) isSpaceLow = availableBytes < LOW_SPACE_BYTES
+      update({ remainingMs: limit.remainingMs, ...getFormatChange(format) })
+    },
+
+    setInput (input) {
+      const previousInput = getState().input
+      if (Object.keys(input).some(name => input[name] !== previousInput?.[name])) update({ input, isLowQualityInput: isLowQualityInput(input) })
+    }
+  }
+}
