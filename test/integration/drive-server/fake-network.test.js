@@ -76,3 +76,17 @@ test('a dropped download on iOS calls resumable instead of settling', async () =
   })
   expect(outcome).toBe('resumable')
 })
+
+test.each(['ios', 'android'])('stopDownload before the first byte rejects on %s', async platform => {
+  const { downloadFile, stopDownload } = createNetwork(platform)
+  const { jobId, promise } = downloadFile(createDownloadOptions())
+  stopDownload(jobId)
+  await expect(promise).rejects.toThrow('Download has been aborted')
+})
+
+test('dispose cancels the requests of its process', () => {
+  const { network, XMLHttpRequest, dispose } = createNetwork('ios')
+  sendRequest(XMLHttpRequest)
+  dispose()
+  expect(network.getActiveRequestCount()).toBe(0)
+})

@@ -7,9 +7,9 @@ const CONTENT = randomBytes(600000)
 
 const fixture = setUpDriveServer()
 
-async function startSession ({ method = 'POST', path = UPLOAD_PATH } = {}) {
+async function startSession ({ method = 'POST', path = UPLOAD_PATH, parents } = {}) {
   const headers = { 'X-Upload-Content-Length': CONTENT.length }
-  const response = await fixture.sendRequest(`${path}?uploadType=resumable&fields=size,md5Checksum`, { method, headers, body: '{"name":"Lecture"}' })
+  const response = await fixture.sendRequest(`${path}?uploadType=resumable&fields=size,md5Checksum`, { method, headers, body: JSON.stringify({ parents }) })
   return response.headers.get('location')
 }
 
@@ -105,4 +105,20 @@ test('sends Retry-After with an injected error', async () => {
   fixture.server.setFaultInjector(() => ({ type: 'error', status: 429, retryAfter: 7 }))
   const response = await sendMultipart('')
   expect([await readError(response), response.headers.get('retry-after')]).toEqual(['429 rateLimitExceeded', '7'])
+})
+
+test('stores nothing when an HTML page replaces the response', async () => {
+  fixture.server.failNextRequest('multipart', { type: 'html' })
+  const response = await sendMultipart('')
+  expect([response.status, response.headers.get('content-type')]).toEqual([200, 'text/html; charset=UTF-8'])
+  expect(fixture.server.listFiles()).toEqual([])
+})
+
+test.each([['initiation', [404]], ['completion', [200, 404]]])('reports a deleted parent at the %s stage', async (missingParentStage, expectedStatuses) => {
+  fixture.server.setOptions({ missingParentStage })
+  const { parentId } = fixture.server.addFile({ name: 'Lecture', folderPath: ['Work'] })
+  fixture.server.deleteFile(parentId)
+  const sessionUri = await startSession({ parents: [parentId] })
+  if (sessionUri) await sendChunk(sessionUri, 0)
+  expect(fixture.server.requests.map(request => request.status)).toEqual(expectedStatuses)
 })
