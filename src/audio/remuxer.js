@@ -24,11 +24,12 @@ function describeConfig (audioConfig) {
 
 /**
  * `outputPath` is created, replacing any existing file, when the first frame is copied; the caller
- * removes it if it gives up. `requestedBitrate` is reported unless the frames show a clamp.
+ * removes it if it gives up. `segmentPaths` are the segments that are known from the start.
+ * `requestedBitrate` is reported unless the frames show a clamp.
  */
-export function createRemuxer ({ fileSystem, outputPath, requestedBitrate = DEFAULT_BITRATE }) {
+export function createRemuxer ({ fileSystem, outputPath, segmentPaths = [], requestedBitrate = DEFAULT_BITRATE }) {
   const enqueue = createSerialQueue()
-  const readers = []
+  const readers = segmentPaths.map(path => createSegmentReader({ fileSystem, path }))
   // The segments before this index have ended and have been read to their end.
   let currentIndex = 0
   let writer = null
