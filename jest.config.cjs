@@ -36,6 +36,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'e2e',
+      globalSetup: '<rootDir>/test/e2e/support/global-setup.js',
       testMatch: ['<rootDir>/test/e2e/**/*.test.js']
     }
   ]
