@@ -33,7 +33,7 @@ function createConnection ({ sqlJs, storage, path, beforeWrite, onCommit }) {
   let committedBytes = storage.exists(path) ? storage.readFile(path) : undefined
   let database = null
   let isDetached = false
-  // Exporting ends the sql.js connection, so these statements are replayed on the next one.
+  // `flush` closes the sql.js connection, so these statements are replayed on the next one.
   let foreignKeysPragma = 'PRAGMA foreign_keys = OFF'
   let transactionStatements = []
 
@@ -48,6 +48,7 @@ function createConnection ({ sqlJs, storage, path, beforeWrite, onCommit }) {
 
   function flush () {
     if (database === null || isDetached) return
+    if (transactionStatements.length > 0) database.run('ROLLBACK')
     committedBytes = database.export()
     database.close()
     database = null
