@@ -84,7 +84,7 @@ export function parseAdts (data, startCursor) {
   const frames = []
   let index = 0
 
-  while (index + HEADER_LENGTH <= data.length && !cursor.isOtherContainer) {
+  while (index < data.length && !cursor.isOtherContainer) {
     if (!cursor.isSynchronized) {
       const syncPoint = findSyncPoint(data, index, cursor)
       cursor.skippedBytes += syncPoint.index - index
@@ -92,6 +92,7 @@ export function parseAdts (data, startCursor) {
       index = syncPoint.index
       if (!syncPoint.isFound) break
     }
+    if (index + HEADER_LENGTH > data.length) break
 
     const audioConfig = getExpectedConfig(data, index, cursor)
     const frameLength = readFrameLength(data, index, audioConfig)
