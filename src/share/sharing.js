@@ -3,6 +3,7 @@
 import { writeChapterCopy } from '#src/audio/chapters.js'
 import { throwIfAborted } from '#src/common/abort.js'
 import { runBestEffort } from '#src/common/best-effort.js'
+import { raceAbort } from '#src/common/race-abort.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
 import { UserError } from '#src/common/user-error.js'
 import { formatMarkerText } from '#src/library/marker-text.js'
@@ -42,11 +43,11 @@ export function createSharing (context) {
   }
 
   /** A native copy reports no progress, so the size of its output is polled. Returns a function that stops polling. */
-  function pollProgress ({ outputPaths, sizeBytes, onProgress }) {
+  function pollProgress ({ outputPaths, sizeBytes, onProgress, signal }) {
     let isPolling = true
     const timerId = clock.setInterval(() => runBestEffort('Measuring a shared copy', async () => {
       const copiedBytes = await getTotalSize(outputPaths)
-      if (isPolling && copiedBytes < sizeBytes) onProgress?.(copiedBytes / sizeBytes)
+      if (isPolling && !signal?.aborted && copiedBytes < sizeBytes) onProgress?.(copiedBytes / sizeBytes)
     }), PROGRESS_INTERVAL_MS)
 
     return () => {
@@ -73,13 +74,14 @@ export function createSharing (context) {
       }
     }
 
-    const stopPolling = pollProgress({ outputPaths, sizeBytes, onProgress })
+    const stopPolling = pollProgress({ outputPaths, sizeBytes, onProgress, signal })
     await runCopyTask(context, { action: 'share this recording', sizeBytes, signal, write, cleanUp: () => removeCopy(copyId) }).finally(stopPolling)
     return outputPaths
   }
 
   async function shareCopies ({ files, mimeType, writeCopy = fileSystem.copyFile, onProgress, signal }) {
-    const outputPaths = await enqueue(() => createCopies({ files, writeCopy, onProgress, signal }))
+    // A native copy cannot be interrupted. An abort rejects at once, and the copy is removed when it ends.
+    const outputPaths = await raceAbort(enqueue(() => createCopies({ files, writeCopy, onProgress, signal })), signal)
     onProgress?.(1)
     await shareSheet.shareFiles({ paths: outputPaths, mimeType })
   }

@@ -1,3 +1,4 @@
+import { createRecorderServices } from '#src/recorder/recorder-services.js'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
 import { createOpenPlayer, createPlayingPlayer, createTestPlayer } from '#test/support/test-player.js'
 
@@ -30,6 +31,15 @@ describe.each(['ios', 'android'])('on %s', platform => {
   })
 
   describe('the recorder', () => {
+    test('stops playback when it starts, and then records', async () => {
+      let isBusy = () => false
+      const { player, context, device, clock, speaker } = await createPlayingPlayer({ platform, isRecorderBusy: () => isBusy() })
+      const { recorder } = createRecorderServices({ ...context, beforeStart: player.close })
+      isBusy = () => recorder.getState().status !== 'idle'
+      await Promise.all([recorder.start(), clock.advance(3000)])
+      expect([speaker.isPlaying(), recorder.getState().status, device.audio.getFocusPurpose()]).toEqual([false, 'recording', 'recording'])
+    })
+
     test('makes Play fail while it is busy, without touching its session', async () => {
       const { player, context, device, speaker } = await createOpenPlayer({ platform, isRecorderBusy: () => true })
       await context.audioSession.acquireAudioFocus('recording')
