@@ -21,7 +21,7 @@ const [browserDevice, driveConfig] = await Promise.all([
 ])
 
 const controls = createControls({ ...browserDevice, driveOrigin: driveConfig.apiOrigin })
-const App = createApp({ nativeModules: browserDevice.device.launch().nativeModules, config: { drive: driveConfig } })
+const App = createApp({ ...browserDevice.device.launch(), config: { drive: driveConfig } })
 createRoot(document.getElementById('root')).render(<App />)
 window.preview = controls
 window.parent.dispatchEvent(new CustomEvent('previewLaunch', { detail: controls }))
