@@ -1,0 +1,25 @@
+// Queries over the Drive columns of several tables.
+
+import { IN_JSON_ARRAY } from './table.js'
+
+/** Forgets every id and upload state that belongs to one Drive account. */
+export function clearDriveState (database) {
+  database.execute('UPDATE settings SET drive_folder_id = NULL')
+  database.execute('UPDATE categories SET drive_folder_id = NULL')
+  database.execute('DELETE FROM sidecars')
+  database.execute(`
+    UPDATE recordings SET upload_state = 'none', drive_file_id = NULL, uploaded_at = NULL, uploaded_name = NULL, upload_error = NULL`)
+}
+
+/** Sets the upload state of recordings that no longer have a job. */
+export function settleUploadStates (database, recordingIds) {
+  database.execute(`
+    UPDATE recordings SET upload_state = iif(uploaded_at IS NULL, 'none', 'uploaded'), upload_error = NULL
+    WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(recordingIds)])
+}
+
+/** Returns the subset of `recordingIds` that has a row of any status. */
+export function selectExistingRecordingIds (database, recordingIds) {
+  const rows = database.selectAll(`SELECT id FROM recordings WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(recordingIds)])
+  return new Set(rows.map(row => row.id))
+}
