@@ -17,9 +17,8 @@ export function moveCategoryRecordings (database, sourceCategoryId, targetCatego
   database.execute('UPDATE recordings SET category_id = ? WHERE category_id = ?', [targetCategoryId, sourceCategoryId])
 }
 
-/** Returns `{ recordingCount, sizeBytes }` over the ready recordings. */
-export function getStorageUsage (database) {
-  return table.selectOne(database, "SELECT count(*) AS recording_count, total(size_bytes) AS size_bytes FROM recordings WHERE status = 'ready'")
+export function getTotalSizeBytes (database) {
+  return database.selectOne("SELECT total(size_bytes) AS size_bytes FROM recordings WHERE status = 'ready'").size_bytes
 }
 
 export function countFavourites (database) {

@@ -68,6 +68,6 @@ export function createRecordings ({ database, events, fileSystem, paths }) {
     setFavourite: (recordingId, isFavourite) => updateRecording(recordingId, { isFavourite }),
     hasFile: ({ filePath }) => fileSystem.exists(paths.resolvePath(filePath)),
     countFavourites: () => recordingTable.countFavourites(database),
-    getStorageUsage: () => recordingTable.getStorageUsage(database)
+    getTotalSizeBytes: () => recordingTable.getTotalSizeBytes(database)
   }
 }

@@ -1,7 +1,7 @@
 // The only file that imports non-visual native packages. dev/ and test/ provide objects of the same shape.
 
 import NetInfo from '@react-native-community/netinfo'
-import { AppState, NativeEventEmitter, NativeModules, Platform } from 'react-native'
+import { AccessibilityInfo, AppState, BackHandler, NativeEventEmitter, NativeModules, Platform } from 'react-native'
 import { authorize } from 'react-native-app-auth'
 import DeviceInfo from 'react-native-device-info'
 import RNFS from 'react-native-fs'
@@ -16,7 +16,9 @@ import uuid from 'react-native-uuid'
 
 export const nativeModules = {
   platformName: Platform.OS,
+  AccessibilityInfo,
   AppState,
+  BackHandler,
   XMLHttpRequest: globalThis.XMLHttpRequest,
   audioSession: NativeModules.AudioSession,
   audioSessionEvents: new NativeEventEmitter(NativeModules.AudioSession),

@@ -1,0 +1,53 @@
+import { useCallback, useMemo, useRef } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+import { List } from '#src/components/common/list.jsx'
+import { SectionLabel } from '#src/components/common/section-label.jsx'
+import { useTodayEpochMs } from '#src/hooks/use-current-time.js'
+import { getPlayerPath } from '#src/routes.js'
+import { loadNextPage } from '#src/store/library.js'
+import { LibraryBanners } from './library-banners.jsx'
+import { createListItems } from './list-items.js'
+import { MarkerResultRow } from './marker-result-row.jsx'
+import { RecordingRow } from './recording-row.jsx'
+import { useRecordingActions } from './use-recording-actions.jsx'
+
+export function RecordingList () {
+  const dispatch = useDispatch()
+  const navigate = useNavigate()
+  const rows = useSelector(state => state.library.rows)
+  const todayEpochMs = useTodayEpochMs()
+  const actions = useRecordingActions()
+  const items = useMemo(() => createListItems(rows, todayEpochMs), [rows, todayEpochMs])
+  const openSwipeable = useRef(null)
+
+  /** Keeps at most one row swiped open. */
+  const replaceOpenSwipeable = useCallback(swipeableRef => {
+    if (openSwipeable.current !== swipeableRef) openSwipeable.current?.current?.close()
+    openSwipeable.current = swipeableRef
+  }, [])
+
+  const openPlayer = useCallback((recordingId, positionMs) => {
+    replaceOpenSwipeable(null)
+    navigate(getPlayerPath(recordingId), { state: { positionMs } })
+  }, [navigate, replaceOpenSwipeable])
+
+  const renderItem = useCallback(({ item }) => {
+    if (item.type === 'heading') return <SectionLabel>{item.title}</SectionLabel>
+    if (item.type === 'marker') return <MarkerResultRow marker={item.marker} onOpen={openPlayer} />
+    return <RecordingRow row={item.row} todayEpochMs={todayEpochMs} actions={actions} onOpen={openPlayer} onSwipeStart={replaceOpenSwipeable} />
+  }, [todayEpochMs, actions, openPlayer, replaceOpenSwipeable])
+
+  return (
+    <List
+      data={items}
+      renderItem={renderItem}
+      ListHeaderComponent={LibraryBanners}
+      keyboardDismissMode='on-drag'
+      keyboardShouldPersistTaps='handled'
+      onScrollBeginDrag={() => replaceOpenSwipeable(null)}
+      onEndReached={() => dispatch(loadNextPage())}
+      onEndReachedThreshold={2}
+    />
+  )
+}

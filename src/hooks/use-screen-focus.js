@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react'
+
+export const ScreenFocusContext = createContext(true)
+
+/** True for the top screen. The screens under it stay mounted. */
+export const useIsScreenFocused = () => useContext(ScreenFocusContext)

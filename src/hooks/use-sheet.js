@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react'
+
+export const ShowSheetContext = createContext(null)
+export const CloseSheetContext = createContext(null)
+
+/** Returns `showSheet(element)`, which replaces any open sheet. */
+export const useShowSheet = () => useContext(ShowSheetContext)
+
+/** Returns a function that closes the enclosing sheet, unless another one has replaced it. */
+export const useCloseSheet = () => useContext(CloseSheetContext)

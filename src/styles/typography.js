@@ -1,0 +1,25 @@
+// Font families are the files' PostScript names, which both platforms resolve.
+export const fonts = {
+  regular: 'CommitMono-400Regular',
+  semibold: 'CommitMono-600Regular',
+  display: 'DepartureMono-Regular'
+}
+
+// Limits of the system text size. The display font is already large.
+export const MAX_FONT_SCALE = 2
+export const MAX_DISPLAY_FONT_SCALE = 1.2
+
+// Line heights leave room for the system font that draws other scripts and emoji.
+export const textVariants = {
+  title: { fontFamily: fonts.display, fontSize: 22, lineHeight: 30, textTransform: 'uppercase' },
+  timer: { fontFamily: fonts.display, fontSize: 33, lineHeight: 40 },
+  panelLabel: { fontFamily: fonts.display, fontSize: 13, lineHeight: 20, letterSpacing: 1, textTransform: 'uppercase' },
+  heading: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 28 },
+  bodyStrong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 19 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
+  label: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17, letterSpacing: 0.6, textTransform: 'uppercase' },
+  buttonStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18, letterSpacing: 0.3, textTransform: 'uppercase' },
+  button: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18, letterSpacing: 0.3, textTransform: 'uppercase' }
+}
