@@ -23,6 +23,9 @@ const driveConfigPlugin = {
 
 const server = await createServer(mergeConfig(viteConfig, {
   plugins: [driveConfigPlugin],
+  // A stale dependency cache makes Vite reload the page, which kills the app. Each server rebuilds its own.
+  cacheDir: `../node_modules/.vite/${port}`,
+  optimizeDeps: { force: true },
   server: { host: '127.0.0.1', port, strictPort: true }
 }))
 
