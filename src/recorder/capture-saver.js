@@ -2,6 +2,8 @@
 // after the files are flushed and their rows are committed, so a kill or a failure at any step can be retried.
 
 import { createOverview, MISSING_LEVEL } from '#src/audio/levels.js'
+import { AudioError } from '#src/audio/audio-error.js'
+import { readLevels, readM4aInfo } from '#src/audio/m4a-reader.js'
 import { runBestEffort } from '#src/common/best-effort.js'
 import { updateRecording } from '#src/database/recordings.js'
 import { createAssembler } from './assembler.js'
@@ -18,6 +20,8 @@ function getPartLevels (levels, partSegments) {
     return levels.slice(startIndex, endIndex).padEnd(endIndex - startIndex, String.fromCharCode(MISSING_LEVEL))
   }).join('')
 }
+
+const createReadyFields = (info, levels) => ({ ...info, status: 'ready', overview: btoa(createOverview(levels)) })
 
 /** Maps a position in the capture to `{ partId, positionMs }`. A position after the last frame maps to the end. */
 function mapPosition (segments, capturePositionMs) {
@@ -45,7 +49,7 @@ export function createCaptureSaver (context) {
     const levels = getPartLevels(captureLevels, partSegments)
     const info = await remuxer.finish({ levels })
     await audioSession.syncFile(outputPath)
-    return { id, startMs: partSegments[0].startMs, fields: { ...info, status: 'ready', overview: btoa(createOverview(levels)) } }
+    return { id, startMs: partSegments[0].startMs, fields: createReadyFields(info, levels) }
   }
 
   function distributeMarkers (recordingId, finishedParts, segments) {
@@ -95,6 +99,11 @@ export function createCaptureSaver (context) {
     return { recordingIds: finishedParts.map(part => part.id), hasUnreadableAudio }
   }
 
+  function announceRecordings (recordingIds, source) {
+    events.emit('recordingsChanged', { recordingIds })
+    for (const recordingId of recordingIds) events.emit('recordingSaved', { recordingId, source })
+  }
+
   /**
    * Resolves with `{ recordingIds, hasUnreadableAudio }`; `recordingIds` is empty if under 1 s was readable.
    * The row must exist. After a rejection, only saveFromSegments can retry. `source` goes to recordingSaved.
@@ -112,8 +121,7 @@ export function createCaptureSaver (context) {
     const { recordingIds } = result
     if (recordingIds.length === 0) return result
     await runBestEffort('Removing saved segments', () => fileSystem.remove(paths.getSegmentDirectory(assembler.recordingId)))
-    events.emit('recordingsChanged', { recordingIds })
-    for (const recordingId of recordingIds) events.emit('recordingSaved', { recordingId, source })
+    announceRecordings(recordingIds, source)
     return result
   }
 
@@ -126,10 +134,31 @@ export function createCaptureSaver (context) {
     }) ?? 0
   }
 
+  /** Resolves with null unless the recording's file is a complete M4A file. */
+  async function readFinishedPart (id) {
+    const file = { fileSystem, path: captureStore.getOutputPath(id) }
+    if (!await fileSystem.exists(file.path)) return null
+    try {
+      return { id, startMs: 0, fields: createReadyFields(await readM4aInfo(file), await readLevels(file)) }
+    } catch (error) {
+      if (error instanceof AudioError) return null
+      throw error
+    }
+  }
+
   /** Like saveAssembly, but starts again from the files. It rejects rather than fill the disk. `levels` defaults to the saved ones. */
   async function saveFromSegments ({ recordingId, levels, source, onProgress }) {
-    await fileSystem.remove(captureStore.getOutputPath(recordingId))
     const segmentPaths = await captureStore.listSegmentPaths(recordingId)
+
+    // If a power loss undid the commit but not the removal of the segments, the file is the only copy.
+    const finishedPart = segmentPaths.length === 0 && await readFinishedPart(recordingId)
+    if (finishedPart) {
+      commitParts(recordingId, [finishedPart], [])
+      announceRecordings([recordingId], source)
+      return { recordingIds: [recordingId], hasUnreadableAudio: false }
+    }
+
+    await fileSystem.remove(captureStore.getOutputPath(recordingId))
     const missingBytes = segmentPaths.length > 0 ? await getMissingBytes(recordingId) : 0
     if (missingBytes > 0) throw new Error(`Saving recording ${recordingId} needs ${missingBytes} more free bytes`)
 

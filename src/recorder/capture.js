@@ -8,6 +8,8 @@ import { createAssembler } from './assembler.js'
 import { listFormatCandidates } from './formats.js'
 import { createLevelTrack } from './level-track.js'
 
+const INPUT_CHANGED_LABEL = 'Input changed'
+
 export function createCapture (context) {
   const { database, fileSystem, paths, clock, settings, recordings, markers, soundRecorder, captureStore, captureSaver, createId } = context
   const recordingId = createId()
@@ -17,7 +19,8 @@ export function createCapture (context) {
 
   // After the first segment, this holds only the format that the device accepted.
   let formatCandidates = listFormatCandidates(settings.getSettings())
-  let inputType = null
+  let firstInputType = null
+  let currentInputType = null
   let storedFields = null
   let assembler = null
   let closedDurationMs = 0
@@ -29,13 +32,27 @@ export function createCapture (context) {
 
   /** Inserts or updates the row if it is out of date. */
   function writeRow () {
-    const fields = { ...formatCandidates[0], inputType: inputType ?? 'builtin' }
+    const fields = { ...formatCandidates[0], inputType: firstInputType ?? 'builtin' }
     if (storedFields === null) captureStore.insertRow({ id: recordingId, createdEpochMs, ...fields })
     else if (Object.keys(fields).some(name => fields[name] !== storedFields[name])) updateRecording(database, recordingId, fields)
     storedFields = fields
   }
 
   const tryWriteRow = () => runBestEffort(`Writing the row of recording ${recordingId}`, writeRow)
+
+  function addMarker ({ positionMs, label }) {
+    writeRow()
+    return markers.addMarker({ recordingId, positionMs, label })
+  }
+
+  /** The row keeps the first input. Each later change gets a marker at `positionMs`. */
+  function setInputType (inputType, positionMs) {
+    const hasChanged = currentInputType !== null && currentInputType !== inputType
+    firstInputType ??= inputType
+    currentInputType = inputType
+    if (hasChanged) addMarker({ positionMs, label: INPUT_CHANGED_LABEL })
+    else writeRow()
+  }
 
   /** Resolves with the first format that the device accepts. */
   async function startRecorder (path, onLevel) {
@@ -132,17 +149,8 @@ export function createCapture (context) {
     measureSegment,
     save,
     discard,
-
-    /** The row keeps the first confirmed input. */
-    setInputType (type) {
-      inputType ??= type
-      tryWriteRow()
-    },
-
-    addMarker ({ positionMs, label }) {
-      writeRow()
-      return markers.addMarker({ recordingId, positionMs, label })
-    },
+    addMarker,
+    setInputType,
 
     /** Writes the new frames and levels, unless the previous call is still running. */
     writeProgress () {

@@ -48,18 +48,18 @@ export function createInputRouter ({ audioSession, onInput }) {
   }
 
   async function confirmInput () {
+    if (selectedType === null) return
     const expectedInput = selectConnectedInput(await audioSession.listInputs())
     let input = await readCurrentInput()
     if (input && input.type !== expectedInput.type) {
       await routeTo(expectedInput)
       input = await readCurrentInput()
     }
-    if (!input) return false
+    if (!input) return
 
-    const hasChanged = confirmedType !== null && confirmedType !== input.type
     // Accepting the outcome ends the cycle of a refused request and its route change event.
     selectedType = confirmedType = input.type
-    return hasChanged
+    return confirmedType
   }
 
   return {
@@ -73,16 +73,14 @@ export function createInputRouter ({ audioSession, onInput }) {
       await routeTo(input)
     }),
 
-    /** Restores the selected input while a segment is open. Resolves with true if the capturing input changed. */
-    confirmInput: () => runStep('Confirming the input', () => selectedType !== null && confirmInput()),
+    /** Restores the selected input while a segment is open. Resolves with the capturing input's type, if it is known. */
+    confirmInput: () => runStep('Confirming the input', confirmInput),
 
     /** The next confirmInput or prepareInput applies the selection. */
     selectBuiltInInput: () => runStep('Selecting the built-in input', async () => {
       selectedType = 'builtin'
       reportInput(selectConnectedInput(await audioSession.listInputs()))
     }),
-
-    getConfirmedType: () => confirmedType,
 
     releaseSession: () => runStep('Releasing the audio session', () => {
       selectedType = confirmedType = null

@@ -6,8 +6,6 @@ import { createRecorderError } from './messages.js'
 import { startSegmentMonitor } from './segment-monitor.js'
 import { createSignalMonitor } from './signal-monitor.js'
 
-const INPUT_CHANGED_LABEL = 'Input changed'
-
 /** `onStall()` and `onLimit(reason)` are called at most once per segment, and leave the segment open. */
 export function createMicrophone ({ audioSession, soundRecorder, diskSpace, settings, clock, state, onStall, onLimit }) {
   const inputRouter = createInputRouter({ audioSession, onInput: state.setInput })
@@ -24,11 +22,9 @@ export function createMicrophone ({ audioSession, soundRecorder, diskSpace, sett
     const capture = activeCapture
     if (capture === null) return
     const positionMs = capture.getPositionMs()
-    const hasChanged = await inputRouter.confirmInput()
-    if (capture !== activeCapture) return
-
-    capture.setInputType(inputRouter.getConfirmedType())
-    if (hasChanged) await runBestEffort('Marking the input change', () => capture.addMarker({ positionMs, label: INPUT_CHANGED_LABEL }))
+    const inputType = await inputRouter.confirmInput()
+    // If the segment closed meanwhile, the next one reports the change.
+    if (inputType && capture === activeCapture) await runBestEffort('Storing the input', () => capture.setInputType(inputType, positionMs))
   }
 
   async function prepareSession (capture) {

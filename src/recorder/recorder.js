@@ -1,9 +1,9 @@
 // The recorder's state machine. Commands run one at a time, and one that does not apply to the status does nothing.
 //
 //   idle -> starting -> recording <-> paused -> saving -> idle
-//                       recording ----------->  saving <-> saveFailed -> idle or starting
+//                       recording ----------->  saving <-> saveFailed -> starting
 //
-// Discard and a failed start return to idle. A capture that leaves saveFailed unsaved belongs to recovery.
+// Discard and a failed start return to idle. A start from saveFailed leaves the unsaved capture to recovery.
 
 import { runBestEffort } from '#src/common/best-effort.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
@@ -149,8 +149,6 @@ export function createRecorder (context) {
     resume: createCommand(['paused'], resumeCapture),
     stop: () => stopCapture(null),
     discard: createCommand(['recording', 'paused', 'saveFailed'], discardCapture),
-    /** Leaves saveFailed and keeps the audio, which recovery saves once it can. */
-    postponeSave: createCommand(['saveFailed'], setIdle),
     addMarker,
     switchToBuiltInInput,
     openSystemSettings: permissions.openSettings

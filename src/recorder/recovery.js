@@ -1,4 +1,4 @@
-// Saves the captures that no recorder owns: those of a killed process, and those whose save was postponed.
+// Saves the captures that no recorder owns: those of a killed process, and those whose save failed before a new start.
 // A pass is idempotent, never touches the recorder's current capture, and deletes no audio that is not saved.
 
 import { runBestEffort } from '#src/common/best-effort.js'
@@ -74,6 +74,7 @@ export function createRecovery ({ database, fileSystem, paths, audioSession, app
 
   const retry = () => runBestEffort('Recovery', () => enqueue(runPass))
 
+  // A save can leave unreadable segments, and a start from saveFailed leaves an unsaved capture.
   let previousStatus = recorder.getState().status
   recorder.subscribe(({ status }) => {
     if (status === 'idle' && previousStatus !== 'idle') retry()

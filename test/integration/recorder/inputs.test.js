@@ -58,6 +58,16 @@ describe.each(PLATFORMS)('inputs on %s', platform => {
     expect(app.listMarkers(await app.stopRecording())).toEqual([{ positionMs: closeToMs(3000), label: 'Input changed' }])
   })
 
+  test('a disconnection at the moment of a pause is marked once', async () => {
+    app.device.audio.connectInput()
+    await app.recordFor(3000)
+    app.device.audio.disconnectInput()
+    await app.recorder.pause()
+    await app.recorder.resume()
+    await app.advance(2000)
+    expect(app.listMarkers(await app.stopRecording())).toEqual([{ positionMs: closeToMs(3000), label: 'Input changed' }])
+  })
+
   test('a headset that connects mid-recording does not take over', async () => {
     await app.recordFor(2000)
     app.device.audio.connectInput()

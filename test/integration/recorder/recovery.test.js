@@ -111,6 +111,15 @@ describe.each(PLATFORMS)('recovery on %s', platform => {
     expect(app.listAudioFiles()).toEqual([path])
   })
 
+  test('a finished file whose commit was lost after its segments were removed is kept', async () => {
+    await app.recordFor(3000)
+    const expectedRecording = await app.stopRecording()
+    app.device.database.executeSql("UPDATE recordings SET status = 'capturing', duration_ms = 0, size_bytes = 0, overview = ''")
+    await relaunch()
+    expect(app.listRecordings()).toEqual([expectedRecording])
+    await expectFrames(app, expectedRecording)
+  })
+
   test('the space of the partial file counts as free', async () => {
     await app.recordFor(4000)
     app.device.kill()
