@@ -15,6 +15,16 @@ function downloadSharedItem ({ files, type, subject, message }) {
   if (files.length === 0) downloadBlob(`${subject ?? 'Shared text'}.txt`, new Blob([message], { type: 'text/plain' }))
 }
 
+/** Two tabs would overwrite each other's snapshots, so a second one waits until the first closes. */
+async function acquireStorageLock (name) {
+  const { held } = await navigator.locks.query()
+  if (held.some(lock => lock.name === name)) document.getElementById('root').textContent = 'The preview is open in another tab. Close that tab to continue here.'
+  await new Promise(resolve => navigator.locks.request(name, () => {
+    resolve()
+    return new Promise(() => {})
+  }))
+}
+
 async function persistKeychain (keychain, storageKey) {
   for (const { username, password, ...options } of JSON.parse(localStorage.getItem(storageKey)) ?? []) {
     await keychain.module.setGenericPassword(username, password, options)
@@ -30,11 +40,13 @@ async function persistKeychain (keychain, storageKey) {
 export async function createBrowserDevice (urlParameters) {
   const platform = urlParameters.get('platform') === 'android' ? 'android' : 'ios'
   const audioEngines = { captureEngine: browserMicrophone, playbackEngine: browserSpeaker }
+  const storageName = `cuemark-${platform}`
   let hasUnflushedCommit = false
 
+  await acquireStorageLock(storageName)
   // The database is written in the same snapshot as the files that its rows refer to.
   const volume = await createPersistentVolume({
-    name: `cuemark-${platform}`,
+    name: storageName,
     beforeSnapshot () {
       if (hasUnflushedCommit) device.database.flush()
       hasUnflushedCommit = false
@@ -55,6 +67,6 @@ export async function createBrowserDevice (urlParameters) {
     }
   })
 
-  await persistKeychain(device.keychain, `cuemark-${platform}-keychain`)
+  await persistKeychain(device.keychain, `${storageName}-keychain`)
   return { device, persist: volume.persist }
 }
