@@ -11,12 +11,15 @@ import { createTestContext, seedRecording } from './test-context.js'
 export const KIB = 1024
 export const MIB = 1024 * KIB
 
+const contextByDevice = new WeakMap()
+
 export const computeMd5 = bytes => createHash('md5').update(bytes).digest('hex')
 
 /** Launches an app process. Pass `device` to relaunch on the same phone. */
 export async function launchDriveApp ({ server, device, driveConfig = server.driveConfig, ...deviceOptions }) {
   device ??= await createFakeDevice({ transport: nodeTransport, ...deviceOptions })
   const { context } = await createTestContext({ device, config: { drive: driveConfig } })
+  contextByDevice.set(device, context)
   const recorder = createObservableState({ status: 'idle' })
   const notices = []
   context.events.on('notice', notice => notices.push(notice))
@@ -56,18 +59,19 @@ export async function waitForIdleQueue ({ transfers, device }) {
   return transfers.getState().jobs
 }
 
-/** Advances the clock through every backoff, and resolves with the jobs that remain. */
+/** Advances the clock through every backoff, and resolves with the jobs that remain. A killed app stops advancing it. */
 export async function drainQueue (app) {
-  const { clock } = app.device
+  const { device, device: { clock } } = app
   for (;;) {
     const jobs = await waitForIdleQueue(app)
     const dueTimes = jobs.filter(job => job.waitReason === 'backoff').map(job => job.nextAttemptEpochMs)
-    if (dueTimes.length === 0) return jobs
+    const isKilled = !device.isRunning() || contextByDevice.get(device) !== app.context
+    if (dueTimes.length === 0 || isKilled) return jobs
     await clock.advance(Math.min(...dueTimes) - clock.getEpochMs())
   }
 }
 
-/** Returns bytes in which no two 32-byte blocks at nearby offsets are equal, so a misplaced chunk changes the MD5. */
+/** Returns reproducible pseudo-random bytes, so a misplaced chunk changes the MD5. */
 export function createTestBytes (sizeBytes, seed = '') {
   return createHash('shake256', { outputLength: sizeBytes }).update(seed).digest()
 }
@@ -109,3 +113,13 @@ export const listRequests = (server, kind) => server.requests.filter(request => 
 
 /** Matches a chunk request that does not start at offset 0. */
 export const isLaterChunk = ({ kind, headers }) => kind === 'chunk' && !headers['content-range'].startsWith('bytes 0-')
+
+/** Lists the restorable recordings, queues all of them, and resolves with the jobs that remain. */
+export async function restoreAll (app) {
+  await app.restore.loadItems()
+  app.restore.restoreItems(app.restore.getState().items.map(item => item.recordingId))
+  return drainQueue(app)
+}
+
+export const listDownloadFiles = ({ device, context }) => device.storage.listFiles(context.paths.downloadsDirectory)
+export const readRecordingMd5 = ({ device, context }, { filePath }) => computeMd5(device.storage.readFile(context.paths.resolvePath(filePath)))
