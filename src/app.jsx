@@ -5,7 +5,6 @@ import { NativeRouter } from 'react-router-native'
 import { AppFrame } from '#src/components/layout/app-frame.jsx'
 import { SheetHost } from '#src/components/layout/sheet-host.jsx'
 import { StackNavigator } from '#src/components/layout/stack-navigator.jsx'
-import { ToastHost } from '#src/components/layout/toast-host.jsx'
 import { RecorderLauncher } from '#src/components/recorder/recorder-launcher.jsx'
 import { ServicesContext } from '#src/hooks/use-services.js'
 import { CategoriesPage } from '#src/pages/categories.jsx'
@@ -46,7 +45,6 @@ function Screens ({ services, store }) {
               <StackNavigator routes={ROUTES} modalPaths={MODAL_PATHS} />
               <RecorderLauncher />
             </SheetHost>
-            <ToastHost />
           </NativeRouter>
         </ErrorBoundary>
       </StoreProvider>

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useLocation, useNavigate, useParams } from 'react-router-native'
-import { Button, ButtonRow, growStyle } from '#src/components/common/button.jsx'
+import { Button, ButtonRow } from '#src/components/common/button.jsx'
 import { EmptyState } from '#src/components/common/empty-state.jsx'
 import { Page, PageScrollView } from '#src/components/layout/page.jsx'
 import { DeleteSheet } from '#src/components/library/recording-sheets.jsx'
@@ -19,6 +19,8 @@ import { useIsScreenFocused } from '#src/hooks/use-screen-focus.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { spacing } from '#src/styles/spacing.js'
+
+const MIN_ACTION_WIDTH = 130
 
 /** Opens the recording in the player, and holds its automatic upload, while this screen is on top. */
 function useOpenRecording (recordingId) {
@@ -43,6 +45,8 @@ function PlayerContent ({ recording }) {
   const addMarker = useAddMarker(player)
   const markers = useMarkers(recording.id)
   const isFileMissing = useSelector(state => state.player.recordingId === recording.id && state.player.status === 'missing')
+  // Equal widths keep Add marker in place when the Drive button's label changes. Large text stacks them.
+  const actionStyle = { flexGrow: 1, flexBasis: MIN_ACTION_WIDTH * useWindowDimensions().fontScale }
   useOpenRecording(recording.id)
 
   return (
@@ -62,8 +66,8 @@ function PlayerContent ({ recording }) {
       </PageScrollView>
       {!isFileMissing && (
         <ButtonRow style={styles.actions}>
-          <UploadButton recording={recording} style={growStyle} />
-          <Button label='Add marker' icon='bookmark-plus-outline' variant='primary' isLarge style={growStyle} onPress={addMarker} />
+          <UploadButton recording={recording} style={actionStyle} />
+          <Button label='Add marker' icon='bookmark-plus-outline' variant='primary' isLarge style={actionStyle} onPress={addMarker} />
         </ButtonRow>
       )}
     </Page>

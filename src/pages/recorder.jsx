@@ -10,7 +10,7 @@ import { MarkerList } from '#src/components/markers/marker-list.jsx'
 import { CaptureDetails } from '#src/components/recorder/capture-details.jsx'
 import { LevelMeter } from '#src/components/recorder/level-meter.jsx'
 import { LiveWaveform } from '#src/components/recorder/live-waveform.jsx'
-import { RecorderBanner } from '#src/components/recorder/recorder-banner.jsx'
+import { RecorderBanners } from '#src/components/recorder/recorder-banners.jsx'
 import { RecorderControls } from '#src/components/recorder/recorder-controls.jsx'
 import { RecorderHeader, STATUS_STYLES } from '#src/components/recorder/recorder-header.jsx'
 import { RecorderTimer } from '#src/components/recorder/recorder-timer.jsx'
@@ -22,8 +22,9 @@ import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { getPlayerPath } from '#src/routes.js'
 import { spacing } from '#src/styles/spacing.js'
 
-// The window height that everything but the waveform needs.
-const RESERVED_HEIGHT = 660
+// The window height that everything but the waveform needs, and what a banner adds to it.
+const RESERVED_HEIGHT = 650
+const BANNER_HEIGHT = 100
 const MIN_WAVEFORM_HEIGHT = 72
 
 /** When the recorder becomes idle, for whatever reason, opens the saved recording or goes back. */
@@ -33,7 +34,7 @@ function useExitWhenIdle (status) {
   const savedRecordingId = useRef(null)
 
   useServiceEvent('recordingSaved', ({ recordingId, source }) => {
-    if (source === 'capture') savedRecordingId.current = recordingId
+    if (source === 'capture') savedRecordingId.current ??= recordingId
   })
 
   useEffect(() => {
@@ -49,6 +50,8 @@ export function RecorderPage () {
   const navigate = useNavigate()
   const { height } = useWindowDimensions()
   const status = useSelector(state => state.recorder.status)
+  const hasBanner = useSelector(state => state.recorder.problem !== null || state.recorder.isLowQualityInput)
+  const waveformHeight = Math.max(MIN_WAVEFORM_HEIGHT, height - RESERVED_HEIGHT - (hasBanner ? BANNER_HEIGHT : 0))
   const markers = useMarkers(useSelector(state => state.recorder.recordingId))
   const labelMarker = useCallback(marker => showSheet(<MarkerLabelSheet marker={marker} />), [showSheet])
   const labelAction = useMemo(() => ({ label: 'Label', icon: 'pencil-outline', onPress: labelMarker }), [labelMarker])
@@ -67,9 +70,9 @@ export function RecorderPage () {
           <View style={styles.monitor}>
             <RecorderTimer color={STATUS_STYLES[status].color} />
             <CaptureDetails />
-            <RecorderBanner />
-            <LiveWaveform markers={markers} height={Math.max(MIN_WAVEFORM_HEIGHT, height - RESERVED_HEIGHT)} />
-            {status !== 'paused' && <LevelMeter />}
+            <RecorderBanners />
+            <LiveWaveform markers={markers} height={waveformHeight} />
+            {status !== 'paused' && status !== 'saveFailed' && <LevelMeter />}
           </View>
           <MarkerList
             markers={markers}

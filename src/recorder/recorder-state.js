@@ -5,7 +5,7 @@ import { isSameFormat } from './formats.js'
 import { isLowQualityInput } from './input-router.js'
 import { PROBLEMS } from './messages.js'
 import { SILENCE_DB } from './signal-monitor.js'
-import { LOW_SPACE_BYTES } from './storage-rules.js'
+import { getStorageRemainingMs, LOW_SPACE_BYTES } from './storage-rules.js'
 
 const IDLE_STATE = {
   status: 'idle',
@@ -17,7 +17,9 @@ const IDLE_STATE = {
   format: null,
   input: null,
   isLowQualityInput: false,
+  // The time until the first limit, storage or length, and the time that the storage alone allows.
   remainingMs: null,
+  storageRemainingMs: null,
   problem: null
 }
 
@@ -65,9 +67,11 @@ export function createRecorderState () {
       update({ levelDb, peakDb, ...getPositionChanges(capture, positionMs) })
     },
 
-    setUsage ({ availableBytes, format, limit }) {
-      if (availableBytes !== undefined) isSpaceLow = availableBytes < LOW_SPACE_BYTES
-      update({ remainingMs: limit.remainingMs, ...getFormatChange(format) })
+    setUsage ({ availableBytes, pendingBytes, format, limit }) {
+      const isSpaceKnown = availableBytes !== undefined
+      if (isSpaceKnown) isSpaceLow = availableBytes < LOW_SPACE_BYTES
+      const storageRemainingMs = isSpaceKnown ? getStorageRemainingMs({ availableBytes, pendingBytes, bitrate: format.bitrate }) : null
+      update({ remainingMs: limit.remainingMs, storageRemainingMs, ...getFormatChange(format) })
     },
 
     setInput (input) {

@@ -8,7 +8,7 @@ import { getNextLimit } from './storage-rules.js'
 const CHECK_INTERVAL_MS = 2000
 const STALL_TIMEOUT_MS = 5000
 
-/** `onUsage` receives `{ availableBytes, format, limit }`. No callback is called after `stop`. */
+/** `onUsage` receives `{ availableBytes, pendingBytes, format, limit }`. No callback is called after `stop`. */
 export function startSegmentMonitor ({ capture, clock, diskSpace, onUsage, onStall }) {
   let isStopped = false
   let lastCheckMs = -Infinity
@@ -34,7 +34,7 @@ export function startSegmentMonitor ({ capture, clock, diskSpace, onUsage, onSta
       positionMs: capture.getPositionMs(),
       bitrate: format.bitrate
     })
-    onUsage({ availableBytes, format, limit })
+    onUsage({ availableBytes, pendingBytes, format, limit })
   })
 
   function checkIfDue () {

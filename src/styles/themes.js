@@ -66,7 +66,7 @@ export const displayTheme = {
     backgroundSecondary: '#22110a',
     backgroundEdge: '#0a0604',
     backgroundPressed: '#2b110a',
-    backgroundSelected: '#2b110a',
+    backgroundSelected: '#260d07',
     overlay: NEAR_BLACK,
     scanline: '#00000038',
     text: VERMILION,

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm
   },
-  large: { minHeight: 48 },
+  large: { minHeight: 48, paddingHorizontal: 10 },
   label: { flexShrink: 1, textAlign: 'center' },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   iconButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' }

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg, gap: spacing.md },
   text: { textAlign: 'center' },
   message: { maxWidth: 320 },
-  action: { marginTop: spacing.sm }
+  action: { marginTop: spacing.sm, paddingHorizontal: spacing.lg }
 })

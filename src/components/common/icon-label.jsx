@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native'
-import { spacing } from '#src/styles/spacing.js'
 import { Icon } from './icon.jsx'
 import { Row } from './row.jsx'
 import { Text } from './text.jsx'
 
 export function IconLabel ({ icon, label, color = 'textSecondary', variant = 'secondary', style }) {
   return (
-    <Row gap={spacing.xs} style={[styles.shrink, style]}>
+    <Row gap={6} style={[styles.shrink, style]}>
       <Icon name={icon} size={15} color={color} />
       <Text variant={variant} color={color} style={styles.shrink}>{label}</Text>
     </Row>

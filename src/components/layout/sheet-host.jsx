@@ -1,5 +1,5 @@
-// Shows one bottom sheet above the screens. It is not a Modal: on iOS, a Modal that is closing blocks
-// the share sheet and the sign-in browser, and on Android it hides keyboard events and toasts.
+// Shows one bottom sheet, and the toast, above the screens. The sheet is not a Modal: a Modal covers
+// toasts, and on iOS one that is closing blocks the share sheet and the sign-in browser.
 
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -10,6 +10,7 @@ import { useBackButton } from '#src/hooks/use-back-button.js'
 import { CloseSheetContext, ShowSheetContext } from '#src/hooks/use-sheet.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { SLIDE_DURATION_MS } from '#src/styles/spacing.js'
+import { ToastHost } from './toast-host.jsx'
 
 const TIMING = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }
 
@@ -62,6 +63,7 @@ export function SheetHost ({ children }) {
           <CloseSheetContext key={sheetKey} value={closeSheet}>{sheet.element}</CloseSheetContext>
         </SheetOverlay>
       )}
+      <ToastHost isAtTop={isOpen} />
     </ShowSheetContext>
   )
 }

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { ScreenFocusContext } from '#src/hooks/use-screen-focus.js'
+import { ScreenEnteredContext, ScreenFocusContext } from '#src/hooks/use-screen-focus.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { SLIDE_DURATION_MS } from '#src/styles/spacing.js'
 
@@ -15,12 +15,14 @@ const TIMING = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }
 export function StackScreen ({ isFocused, isPushed, isLeaving, isModal, canSwipeBack, onSwipeBack, onLeft, children }) {
   const { colors } = useTheme()
   const { width, height } = useWindowDimensions()
+  const [hasEntered, setHasEntered] = useState(!isPushed)
   // 0 is on screen and 1 is off screen.
   const offset = useSharedValue(isPushed ? 1 : 0)
 
   const animateOffset = useEffectEvent(target => {
     offset.value = withTiming(target, TIMING, isFinished => {
-      if (isFinished && target === 1) scheduleOnRN(onLeft)
+      if (target === 0) scheduleOnRN(setHasEntered, true)
+      else if (isFinished) scheduleOnRN(onLeft)
     })
   })
   useEffect(() => animateOffset(isLeaving ? 1 : 0), [isLeaving])
@@ -43,9 +45,11 @@ export function StackScreen ({ isFocused, isPushed, isLeaving, isModal, canSwipe
   }))
 
   return (
-    <GestureDetector gesture={edgeSwipe} touchAction='auto'>
+    <GestureDetector gesture={edgeSwipe} touchAction='pan-y'>
       <Animated.View aria-hidden={!isFocused} style={[styles.screen, { backgroundColor: colors.background, pointerEvents: isFocused ? 'auto' : 'none' }, animatedStyle]}>
-        <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>
+        <ScreenFocusContext value={isFocused}>
+          <ScreenEnteredContext value={hasEntered}>{children}</ScreenEnteredContext>
+        </ScreenFocusContext>
       </Animated.View>
     </GestureDetector>
   )

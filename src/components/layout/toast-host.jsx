@@ -16,7 +16,7 @@ const DURATION_PER_CHARACTER_MS = 50
 // Clears the tallest bottom bar, the Recorder's controls.
 const BOTTOM_OFFSET = 144
 
-function Toast ({ message, tone }) {
+function Toast ({ message, tone, isAtTop }) {
   const { colors } = useTheme()
   const { clock, appState } = useServices()
   const insets = useSafeAreaInsets()
@@ -24,6 +24,7 @@ function Toast ({ message, tone }) {
   const opacity = useSharedValue(0)
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }))
   const isError = tone === 'error'
+  const position = isAtTop ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_OFFSET }
   useAnnouncement(message)
 
   useEffect(() => {
@@ -36,16 +37,16 @@ function Toast ({ message, tone }) {
   }, [clock, appState, dispatch, opacity, message])
 
   return (
-    <Animated.View role='alert' style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: isError ? colors.error : colors.toggleActive }, fadeStyle]}>
+    <Animated.View role='alert' style={[styles.toast, position, { backgroundColor: isError ? colors.error : colors.toggleActive }, fadeStyle]}>
       <Icon name={isError ? 'alert-circle-outline' : 'information-outline'} size={18} color='textInverse' />
       <Text variant='secondary' color='textInverse' style={styles.message}>{message}</Text>
     </Animated.View>
   )
 }
 
-export function ToastHost () {
+export function ToastHost ({ isAtTop }) {
   const toast = useSelector(state => state.toast)
-  return toast && <Toast key={toast.id} message={toast.message} tone={toast.tone} />
+  return toast && <Toast key={toast.id} message={toast.message} tone={toast.tone} isAtTop={isAtTop} />
 }
 
 const styles = StyleSheet.create({

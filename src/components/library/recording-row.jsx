@@ -100,6 +100,6 @@ export const RecordingRow = memo(function RecordingRow ({ row, todayEpochMs, act
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.base },
-  content: { paddingVertical: spacing.md, borderBottomWidth: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { paddingVertical: 10, borderBottomWidth: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   actions: { flexDirection: 'row' }
 })

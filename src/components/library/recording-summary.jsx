@@ -38,7 +38,7 @@ export function RecordingSummary ({ row, categoryName, date, isFileMissing }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 2 },
+  summary: { flex: 1, gap: 3 },
   name: { flex: 1 },
   shrink: { flexShrink: 1 },
   fixed: { flexShrink: 0 }

@@ -48,7 +48,7 @@ function MiniPlayerBar ({ recordingId }) {
           <Text numberOfLines={1} style={styles.name}>{name}</Text>
           <PositionText />
         </Touchable>
-        <IconButton label='Close player' icon='close' size={20} onPress={() => runAction(player.close)} />
+        <IconButton label='Close player' icon='close' size={20} onPress={() => runAction(player.stop)} />
       </Row>
     </DisplayPanel>
   )

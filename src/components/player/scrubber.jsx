@@ -1,6 +1,5 @@
 // The times, the waveform and the slider over it: the only part of the Player that renders on each position update.
 
-import Slider from '@react-native-community/slider'
 import { useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg from 'react-native-svg'
@@ -17,6 +16,7 @@ import { spacing } from '#src/styles/spacing.js'
 import { Adjustable } from './adjustable.jsx'
 import { LoopOverlay } from './loop-overlay.jsx'
 import { BAR_PITCH, PlayerWaveform } from './player-waveform.jsx'
+import { SliderOverlay } from './slider-overlay.jsx'
 import { SKIP_MS } from './transport-controls.jsx'
 import { followPlayhead } from './viewport.js'
 
@@ -25,8 +25,6 @@ const BARS_TOP = FLAG_HEIGHT + spacing.xs
 const BARS_HEIGHT = HEIGHT - BARS_TOP - PLAYHEAD_HANDLE_SIZE
 // The page margin and the panel padding, on both sides.
 const HORIZONTAL_INSET = 2 * (spacing.base + spacing.md)
-// The native slider has a fixed height of 18 to 40 points. It is invisible, and stretched to cover the waveform.
-const SLIDER_SCALE_Y = 7
 
 export function Scrubber ({ recording: { durationMs, overview }, markers, spanMs }) {
   const { player } = useServices()
@@ -46,6 +44,8 @@ export function Scrubber ({ recording: { durationMs, overview }, markers, spanMs
 
   const endMs = startMs + spanMs
   const fraction = clamp((positionMs - startMs) / spanMs, 0, 1)
+  // Subtracts the displayed whole seconds, so that both times add up to the displayed duration.
+  const remainingTime = formatDuration(durationMs - Math.floor(positionMs / 1000) * 1000)
   const getPositionMs = value => startMs + value * spanMs
   const flags = useMemo(
     () => <MarkerFlags markers={markers} startMs={startMs} endMs={endMs} width={width} height={BARS_TOP + BARS_HEIGHT} />,
@@ -61,7 +61,7 @@ export function Scrubber ({ recording: { durationMs, overview }, markers, spanMs
     <>
       <Row wrap spread style={styles.times}>
         <Text role='timer' variant='timer'>{formatDuration(positionMs)}</Text>
-        <Text color='textSecondary' aria-label={`${formatDuration(durationMs - positionMs)} remaining`}>-{formatDuration(durationMs - positionMs)}</Text>
+        <Text color='textSecondary' aria-label={`${remainingTime} remaining`}>-{remainingTime}</Text>
       </Row>
       <View>
         <Adjustable
@@ -87,19 +87,12 @@ export function Scrubber ({ recording: { durationMs, overview }, markers, spanMs
               {flags}
               <Playhead x={clamp(fraction * width, PLAYHEAD_HANDLE_SIZE / 2, width - PLAYHEAD_HANDLE_SIZE / 2)} top={BARS_TOP} bottom={HEIGHT} />
             </Svg>
-            <View style={styles.sliderArea}>
-              <Slider
-                style={styles.slider}
-                value={fraction}
-                tapToSeek
-                minimumTrackTintColor='transparent'
-                maximumTrackTintColor='transparent'
-                thumbTintColor='transparent'
-                onSlidingStart={() => setDragPositionMs(positionMs)}
-                onValueChange={value => setDragPositionMs(current => current === null ? null : getPositionMs(value))}
-                onSlidingComplete={finishDrag}
-              />
-            </View>
+            <SliderOverlay
+              value={fraction}
+              onSlidingStart={() => setDragPositionMs(positionMs)}
+              onValueChange={value => setDragPositionMs(current => current === null ? null : getPositionMs(value))}
+              onSlidingComplete={finishDrag}
+            />
           </View>
         </Adjustable>
         {loop && <LoopOverlay loop={loop} durationMs={durationMs} startMs={startMs} endMs={endMs} width={width} top={BARS_TOP} onDragChange={setIsDraggingLoop} />}
@@ -109,8 +102,5 @@ export function Scrubber ({ recording: { durationMs, overview }, markers, spanMs
 }
 
 const styles = StyleSheet.create({
-  times: { alignItems: 'baseline' },
-  sliderArea: { ...StyleSheet.absoluteFill, justifyContent: 'center', overflow: 'hidden' },
-  // An opacity of 0.01 or less would disable touches on iOS.
-  slider: { opacity: 0.02, transform: [{ scaleY: SLIDER_SCALE_Y }] }
+  times: { alignItems: 'baseline' }
 })

@@ -6,7 +6,13 @@ import { Text } from '#src/components/common/text.jsx'
 import { spacing } from '#src/styles/spacing.js'
 import { INPUT_LABELS } from './input-labels.js'
 
-const selectTimeLeft = ({ recorder: { remainingMs } }) => remainingMs === null ? '' : ` · ${formatTimeSpan(remainingMs)} left`
+// The length limit is shown only once it is near. Until then the figure matches the Library's.
+const NEAR_LIMIT_MS = 3_600_000
+
+function selectTimeLeft ({ recorder: { remainingMs, storageRemainingMs } }) {
+  if (remainingMs === null) return ''
+  return ` · ${formatTimeSpan(remainingMs < NEAR_LIMIT_MS ? remainingMs : storageRemainingMs ?? remainingMs)} left`
+}
 
 /** The format and the input that are really being recorded. */
 export function CaptureDetails () {

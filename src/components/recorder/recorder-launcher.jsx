@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 import { useLocation, useNavigate } from 'react-router-native'
 import { useServiceEvent } from '#src/hooks/use-services.js'
 import { useShowSheet } from '#src/hooks/use-sheet.js'
-import { isRecorderBusy } from '#src/recorder/status.js'
+import { isCapturing } from '#src/recorder/status.js'
 import { PATHS } from '#src/routes.js'
 import { MicrophoneSheet } from './microphone-sheet.jsx'
 
@@ -11,12 +11,12 @@ import { MicrophoneSheet } from './microphone-sheet.jsx'
 export function RecorderLauncher () {
   const navigate = useNavigate()
   const showSheet = useShowSheet()
-  const isBusy = useSelector(state => isRecorderBusy(state.recorder.status))
+  const isRecordingOpen = useSelector(state => isCapturing(state.recorder.status))
   const isRecorderShown = useLocation().pathname === PATHS.recorder
 
   useEffect(() => {
-    if (isBusy && !isRecorderShown) navigate(PATHS.recorder)
-  }, [isBusy, isRecorderShown, navigate])
+    if (isRecordingOpen && !isRecorderShown) navigate(PATHS.recorder)
+  }, [isRecordingOpen, isRecorderShown, navigate])
 
   useServiceEvent('microphoneDenied', () => showSheet(<MicrophoneSheet />))
   return null

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { formatDuration } from '#src/common/format.js'
 import { Text } from '#src/components/common/text.jsx'
@@ -16,16 +16,16 @@ export function RecorderTimer ({ color }) {
   const emCount = (time.length + 2 * TENTHS_SCALE) * CHARACTER_WIDTH
   const fontSize = Math.floor(Math.min(MAX_FONT_SIZE, height / 10, (width - 2 * spacing.lg) / emCount))
 
+  const renderDigits = (digits, size) => <Text variant='timer' color={color} allowFontScaling={false} style={{ fontSize: size, lineHeight: size * 1.2 }}>{digits}</Text>
+
   return (
-    <Text role='timer' aria-label={`Elapsed time ${time}`} variant='timer' color={color} allowFontScaling={false} style={[styles.timer, { fontSize, lineHeight: fontSize * 1.2 }]}>
-      {time}
-      <Text variant='timer' color={color} allowFontScaling={false} style={{ fontSize: fontSize * TENTHS_SCALE, lineHeight: fontSize * 1.2 }}>
-        .{Math.floor(positionMs / 100) % 10}
-      </Text>
-    </Text>
+    <View accessible role='timer' aria-label={`Elapsed time ${time}`} style={styles.timer}>
+      {renderDigits(time, fontSize)}
+      {renderDigits(`.${Math.floor(positionMs / 100) % 10}`, fontSize * TENTHS_SCALE)}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  timer: { textAlign: 'center' }
+  timer: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center' }
 })

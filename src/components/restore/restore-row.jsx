@@ -8,6 +8,7 @@ import { Icon } from '#src/components/common/icon.jsx'
 import { Row } from '#src/components/common/row.jsx'
 import { Text } from '#src/components/common/text.jsx'
 import { Touchable } from '#src/components/common/touchable.jsx'
+import { WAIT_MESSAGES } from '#src/components/upload/job-status.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { selectTransferPercent } from '#src/store/selectors.js'
 import { spacing } from '#src/styles/spacing.js'
@@ -16,7 +17,7 @@ export const isJobPending = job => job !== undefined && job.state !== 'failed'
 
 function describeJob (job, percent) {
   if (job.state === 'failed') return job.errorMessage
-  return job.state === 'active' ? `Restoring ${percent ?? 0}%` : 'Queued'
+  return job.state === 'active' ? `Restoring ${percent ?? 0}%` : WAIT_MESSAGES[job.waitReason] ?? 'Queued'
 }
 
 /** A recording on Drive. `job` is its transfer, if it has one; a pending row cannot be selected. */

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   track: { width: 46, height: 26, padding: 3, borderWidth: 1, justifyContent: 'center' },
   thumb: { width: 18, height: 18 },
   choices: { flexDirection: 'row', flexShrink: 1, borderWidth: 1 },
-  choice: { minWidth: 76, minHeight: MIN_TOUCH_SIZE - 2, flexShrink: 1, paddingHorizontal: 6, alignItems: 'center', justifyContent: 'center' }
+  choice: { minWidth: 82, minHeight: MIN_TOUCH_SIZE - 2, flexShrink: 1, paddingHorizontal: 6, alignItems: 'center', justifyContent: 'center' }
 })

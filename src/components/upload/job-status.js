@@ -1,6 +1,6 @@
 import { formatBytes, formatTimeSpan } from '#src/common/format.js'
 
-const WAIT_MESSAGES = {
+export const WAIT_MESSAGES = {
   offline: 'Waiting for a connection',
   wifi: 'Waiting for Wi-Fi',
   recording: 'Waiting for the recording to end',

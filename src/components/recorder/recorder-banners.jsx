@@ -4,8 +4,7 @@ import { Banner } from '#src/components/common/banner.jsx'
 import { useAction } from '#src/hooks/use-action.js'
 import { useServices } from '#src/hooks/use-services.js'
 
-/** The Recorder's one standing message. A problem outranks a low-quality input. */
-export function RecorderBanner () {
+export function RecorderBanners () {
   const { recorder } = useServices()
   const runAction = useAction()
   const navigate = useNavigate()
@@ -13,13 +12,15 @@ export function RecorderBanner () {
   const hasSaveFailed = useSelector(state => state.recorder.status === 'saveFailed')
   const lowQualityInput = useSelector(state => state.recorder.isLowQualityInput ? state.recorder.input : null)
 
-  if (problem) return <Banner message={problem.message} actions={hasSaveFailed ? [{ label: 'Go to Library', onPress: () => navigate(-1) }] : []} />
-  if (!lowQualityInput) return null
-
   return (
-    <Banner
-      message={`${lowQualityInput.name} records at call quality (${lowQualityInput.sampleRate / 1000} kHz, ${lowQualityInput.channelCount === 1 ? 'mono' : 'stereo'}).`}
-      actions={[{ label: 'Use built-in mic', onPress: () => runAction(recorder.switchToBuiltInInput) }]}
-    />
+    <>
+      {problem && <Banner message={problem.message} actions={hasSaveFailed ? [{ label: 'Go to Library', onPress: () => navigate(-1) }] : []} />}
+      {lowQualityInput && !hasSaveFailed && (
+        <Banner
+          message={`${lowQualityInput.name} records at call quality (${lowQualityInput.sampleRate / 1000} kHz, ${lowQualityInput.channelCount === 1 ? 'mono' : 'stereo'}).`}
+          actions={[{ label: 'Use built-in mic', onPress: () => runAction(recorder.switchToBuiltInInput) }]}
+        />
+      )}
+    </>
   )
 }
