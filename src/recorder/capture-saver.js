@@ -10,6 +10,8 @@ import { createAssembler } from './assembler.js'
 import { countLevels, readSavedLevels } from './level-track.js'
 
 const MIN_DURATION_MS = 1000
+// About one second of audio. A segment with more unparseable bytes than this is kept.
+const MAX_DISCARDED_BYTES = 32_000
 // For the database commit. The M4A file itself is no larger than its segments.
 const COMMIT_RESERVE_BYTES = 1_000_000
 
@@ -41,7 +43,11 @@ export function createCaptureSaver (context) {
     const id = createId()
     captureStore.insertRow({ id, status: 'unreadable', name, createdAt })
     await fileSystem.createDirectory(paths.getSegmentDirectory(id))
-    for (const [index, { path }] of segments.entries()) await fileSystem.moveFile(path, captureStore.getSegmentPath(id, index))
+    for (const [index, { path, status }] of segments.entries()) {
+      // A partly readable segment is copied, because a retry of the save needs its frames.
+      const transferFile = status === 'readable' ? fileSystem.copyFile : fileSystem.moveFile
+      await transferFile(path, captureStore.getSegmentPath(id, index))
+    }
   }
 
   async function finishPart ({ id, outputPath, remuxer }, segments, captureLevels) {
@@ -82,7 +88,7 @@ export function createCaptureSaver (context) {
     await assembler.copyFrames({ onProgress })
 
     const allSegments = assembler.getSegments()
-    const unreadableSegments = allSegments.filter(segment => segment.status === 'unreadable')
+    const unreadableSegments = allSegments.filter(segment => segment.status === 'unreadable' || segment.skippedBytes > MAX_DISCARDED_BYTES)
     const hasUnreadableAudio = unreadableSegments.length > 0
     if (hasUnreadableAudio) await keepUnreadableSegments(recordingId, unreadableSegments)
 

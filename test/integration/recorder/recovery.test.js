@@ -207,6 +207,17 @@ describe.each(PLATFORMS)('recovery on %s', platform => {
       expect(app.recovery.getState().unreadable).toHaveLength(1)
     })
 
+    test('one that becomes unreadable partway is kept whole, and its frames are saved', async () => {
+      await app.recordFor(3000)
+      app.device.microphone.writeGarbage()
+      await app.advance(3000)
+      await app.recorder.pause()
+      const sizeBytes = app.device.storage.getSize(app.device.microphone.captures[0].path)
+      const recording = await app.stopRecording()
+      const [keptPath] = app.recovery.getState().unreadable[0].segmentPaths
+      expect([recording.durationMs, app.device.storage.getSize(keptPath)]).toEqual([closeToMs(3000), sizeBytes])
+    })
+
     test('the user can delete one', async () => {
       await recordGarbage()
       await app.stopRecording()
