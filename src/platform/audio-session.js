@@ -1,3 +1,5 @@
+import { runBestEffort } from '#src/common/best-effort.js'
+
 /**
  * Adapter for the app's own native module, modules/audio-session.
  * An input is `{ id, type, name }`, where type is 'builtin', 'bluetooth' or 'wired'.
@@ -27,13 +29,16 @@ export function createAudioSession ({ audioSession: nativeModule, audioSessionEv
     getAvailableBytes: () => nativeModule.getAvailableBytes(),
     syncFile: path => nativeModule.syncFile(path),
 
-    /** Delays suspension until `task` settles: a background task on iOS, a partial wake lock on Android. */
+    /**
+     * Delays suspension until `task` settles: a background task on iOS, a partial wake lock on Android.
+     * `task` runs even if that request fails.
+     */
     async runBackgroundTask (task) {
-      const taskId = await nativeModule.beginBackgroundTask()
+      const taskId = await runBestEffort('Beginning a background task', () => nativeModule.beginBackgroundTask())
       try {
         return await task()
       } finally {
-        await nativeModule.endBackgroundTask(taskId)
+        if (taskId !== undefined) await runBestEffort(`Ending background task ${taskId}`, () => nativeModule.endBackgroundTask(taskId))
       }
     },
 

@@ -9,12 +9,12 @@ import { runBestEffort } from '#src/common/best-effort.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
 import { createSingleFlight } from '#src/common/single-flight.js'
 import { UserError } from '#src/common/user-error.js'
-import { runWithoutSuspension } from './background-task.js'
 import { createCapture } from './capture.js'
 import { BITRATE } from './formats.js'
 import { createRecorderError, createSaveProblem, describeSaveResult, LIMIT_NOTICES, PROBLEMS } from './messages.js'
 import { createMicrophone } from './microphone.js'
 import { createRecorderState } from './recorder-state.js'
+import { isCapturing } from './status.js'
 import { hasSpaceToRecord } from './storage-rules.js'
 
 const INTERRUPTION_REASONS = ['call', 'otherApp', 'mediaServicesReset']
@@ -74,7 +74,7 @@ export function createRecorder (context) {
   }
 
   /** `problem` is the reason for a pause that the user did not ask for. */
-  const pauseCapture = createCommand(['recording'], problem => runWithoutSuspension(audioSession, async () => {
+  const pauseCapture = createCommand(['recording'], problem => audioSession.runBackgroundTask(async () => {
     await microphone.stop(capture)
     state.setStatus('paused', capture, problem)
     if (problem) showAlert('Recording paused', problem.message)
@@ -95,7 +95,7 @@ export function createRecorder (context) {
   }
 
   /** `limitReason` is set for a stop that the user did not ask for. */
-  const stopCapture = createCommand(['recording', 'paused', 'saveFailed'], limitReason => runWithoutSuspension(audioSession, async () => {
+  const stopCapture = createCommand(['recording', 'paused', 'saveFailed'], limitReason => audioSession.runBackgroundTask(async () => {
     const wasCapturing = !hasStatus('saveFailed')
     const segmentClosed = microphone.stop(capture)
     state.setStatus('saving', capture)
@@ -118,7 +118,7 @@ export function createRecorder (context) {
 
   /** Bypasses the queue, so that the position is the one at the tap. */
   function addMarker () {
-    if (!hasStatus('starting', 'recording', 'paused')) throw createRecorderError('notRecording')
+    if (!isCapturing(state.getState().status)) throw createRecorderError('notRecording')
     try {
       return capture.addMarker({ positionMs: capture.getPositionMs() })
     } catch (error) {
@@ -129,7 +129,7 @@ export function createRecorder (context) {
   async function switchToBuiltInInput () {
     await runBestEffort('Turning off the Bluetooth preference', () => settings.updateSettings({ preferBluetooth: false }))
     // Outside the queue: routing can take seconds, and must not delay Pause or Stop.
-    if (hasStatus('starting', 'recording', 'paused')) await microphone.switchToBuiltInInput()
+    if (isCapturing(state.getState().status)) await microphone.switchToBuiltInInput()
   }
 
   const microphone = createMicrophone({ ...context, state, onStall: () => pauseCapture(PROBLEMS.stall), onLimit: stopCapture })

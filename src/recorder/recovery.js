@@ -5,7 +5,6 @@ import { runBestEffort } from '#src/common/best-effort.js'
 import { createObservableState } from '#src/common/observable-state.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
 import { listRecordingsByStatus } from '#src/database/recordings.js'
-import { runWithoutSuspension } from './background-task.js'
 
 export function createRecovery ({ database, fileSystem, paths, audioSession, appState, recordings, captureStore, captureSaver, recorder }) {
   const { getState, setState, subscribe } = createObservableState({
@@ -61,7 +60,7 @@ export function createRecovery ({ database, fileSystem, paths, audioSession, app
     const capturingIds = listRecordingsByStatus(database, 'capturing').map(recording => recording.id).filter(id => !isOwnedByRecorder(id))
     const recordingIds = [...capturingIds, ...orphanIds]
 
-    const unsavedIds = recordingIds.length > 0 ? await runWithoutSuspension(audioSession, () => recoverCaptures(recordingIds)) : []
+    const unsavedIds = recordingIds.length > 0 ? await audioSession.runBackgroundTask(() => recoverCaptures(recordingIds)) : []
     const missingByteCounts = await Promise.all(unsavedIds.map(captureSaver.getMissingBytes))
     setState({
       progress: null,
