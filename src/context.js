@@ -28,6 +28,7 @@ export function createContext ({ nativeModules, config, clock }) {
   const database = connectDatabase({ openDatabase: nativeModules.openDatabase, createId })
   const appState = createAppState(nativeModules)
   const audioSession = createAudioSession(nativeModules)
+  const notifications = createNotifications(nativeModules)
   const fileSystem = createFileSystem(nativeModules)
 
   const base = {
@@ -43,8 +44,8 @@ export function createContext ({ nativeModules, config, clock }) {
     events: mitt(),
     paths: createStoragePaths(fileSystem),
     diskSpace: createDiskSpace({ deviceInfo: nativeModules.deviceInfo, audioSession }),
-    notifications: createNotifications(nativeModules),
-    foregroundService: createForegroundService({ ...nativeModules, appState })
+    notifications,
+    foregroundService: createForegroundService({ ...nativeModules, appState, onServiceTimeout: notifications.onServiceTimeout })
   }
 
   return {

@@ -16,7 +16,7 @@ const CHANNEL = { id: 'activity', name: 'Recording, playback and uploads', impor
  * Owns Android's one foreground service, and does nothing on iOS. The service starts or changes its
  * types only while the app is active, because Android crashes an app that does so in the background.
  */
-export function createForegroundService ({ notifications: nativeNotifications, platformName, appState }) {
+export function createForegroundService ({ notifications: nativeNotifications, platformName, appState, onServiceTimeout }) {
   if (platformName !== 'android') return { show: async () => {}, hide: async () => {} }
 
   const contentByOwner = new Map()
@@ -68,6 +68,7 @@ export function createForegroundService ({ notifications: nativeNotifications, p
   // would then reset the service's state, even if the service has been started again meanwhile.
   nativeNotifications.registerForegroundService(() => new Promise(() => {}))
   appState.onForeground(scheduleUpdate)
+  onServiceTimeout(() => { runningTypes = [] })
 
   return {
     /**

@@ -3,6 +3,7 @@ import { createSerialQueue } from '#src/common/serial-queue.js'
 
 // Values of react-native-notify-kit's EventType and AndroidImportance.
 const EVENT_TYPE_ACTION_PRESS = 2
+const EVENT_TYPE_SERVICE_TIMEOUT = 9
 const IMPORTANCE_HIGH = 4
 
 const ALERT_CHANNEL = { id: 'alerts', name: 'Recording alerts', importance: IMPORTANCE_HIGH, sound: 'default' }
@@ -20,12 +21,13 @@ export function escapeHtml (text) {
  */
 export function createNotifications ({ notifications: nativeNotifications, platformName }) {
   const actionListeners = new Set()
+  const timeoutListeners = new Set()
   const enqueue = createSerialQueue()
   const formatText = text => platformName === 'android' ? escapeHtml(text) : text
 
   async function handleEvent ({ type, detail }) {
-    if (type !== EVENT_TYPE_ACTION_PRESS) return
-    await Promise.all([...actionListeners].map(listener => listener(detail.pressAction.id)))
+    if (type === EVENT_TYPE_SERVICE_TIMEOUT) timeoutListeners.forEach(listener => listener())
+    if (type === EVENT_TYPE_ACTION_PRESS) await Promise.all([...actionListeners].map(listener => listener(detail.pressAction.id)))
   }
 
   nativeNotifications.onForegroundEvent(handleEvent)
@@ -47,6 +49,9 @@ export function createNotifications ({ notifications: nativeNotifications, platf
     showAlert: alert => runBestEffort(`Showing alert ${alert.id}`, () => enqueue(() => displayAlert(alert))),
 
     cancelAlert: id => runBestEffort(`Cancelling alert ${id}`, () => enqueue(() => nativeNotifications.cancelNotification(id))),
+
+    /** Android 15 stops a data-sync service after six hours in the background. */
+    onServiceTimeout: listener => timeoutListeners.add(listener),
 
     /** The listener receives the id of the pressed notification action. */
     onAction (listener) {

@@ -2,6 +2,7 @@ import { createFakePermission } from './permissions.js'
 
 export const SERVICE_TYPE_MICROPHONE = 128
 const EVENT_TYPE_ACTION_PRESS = 2
+const EVENT_TYPE_SERVICE_TIMEOUT = 9
 
 /** The notification tray and Android's foreground service, and the stand-in for react-native-notify-kit. */
 export function createFakeNotifications ({ platform, app, microphonePermission }) {
@@ -59,6 +60,13 @@ export function createFakeNotifications ({ platform, app, microphonePermission }
       if (!notification) throw new Error(`No visible notification has the action "${actionId}"`)
       const handleEvent = app.getState() === 'active' ? handlers.foreground : handlers.background
       await handleEvent?.({ type: EVENT_TYPE_ACTION_PRESS, detail: { notification, pressAction: { id: actionId } } })
+    },
+
+    /** Stops the service, as Android 15 does after six hours of data sync in the background. */
+    async timeOutService () {
+      const { notification } = service
+      service = null
+      await handlers.background?.({ type: EVENT_TYPE_SERVICE_TIMEOUT, detail: { notification } })
     },
 
     createModule (appProcess) {

@@ -38,6 +38,14 @@ describe('foregroundService', () => {
     expect(getService()).toBeNull()
   })
 
+  test('after Android stops it, an update in the background does not start it again', async () => {
+    await context.foregroundService.show('transfer', CONTENT)
+    device.app.setState('background')
+    await device.notifications.timeOutService()
+    await context.foregroundService.show('transfer', CONTENT)
+    expect(getService()).toBeNull()
+  })
+
   test('a start in the background waits for the foreground', async () => {
     device.app.setState('background')
     await context.foregroundService.show('transfer', CONTENT)
