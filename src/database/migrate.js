@@ -1,10 +1,9 @@
 import { UserError } from '#src/common/user-error.js'
 import { createLibraryTables } from './migrations/001-library.js'
-import { createCaptureTables } from './migrations/002-capture.js'
 import { createTransferTables } from './migrations/003-transfers.js'
 
 // Append only. PRAGMA user_version counts the applied entries.
-const MIGRATIONS = [createLibraryTables, createCaptureTables, createTransferTables]
+const MIGRATIONS = [createLibraryTables, createTransferTables]
 
 export function runMigrations (database, { createId }) {
   const appliedCount = database.selectOne('PRAGMA user_version').user_version
