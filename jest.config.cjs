@@ -19,12 +19,13 @@ module.exports = {
     },
     {
       displayName: 'screens',
+      restoreMocks: true,
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/test/integration/**/*.test.jsx'],
       transform: { '\\.jsx$': 'babel-jest' },
       transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native[^/]*|@shopify/flash-list|@reduxjs|immer|react-redux|react-error-boundary)/)'
+        '/node_modules/(?!(@?react-native[^/]*|react-router-native|@shopify/flash-list|@reduxjs|immer|react-redux|react-error-boundary)/)'
       ],
       moduleNameMapper: {
         // Metro resolves this subpath to its source file, which the worklets plugin needs.

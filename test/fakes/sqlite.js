@@ -33,6 +33,7 @@ function createConnection ({ sqlJs, storage, path, beforeWrite, onCommit }) {
   let committedBytes = storage.exists(path) ? storage.readFile(path) : undefined
   let database = null
   let isDetached = false
+  let hasUnflushedCommit = false
   // `flush` closes the sql.js connection, so these statements are replayed on the next one.
   let foreignKeysPragma = 'PRAGMA foreign_keys = OFF'
   let transactionStatements = []
@@ -47,7 +48,8 @@ function createConnection ({ sqlJs, storage, path, beforeWrite, onCommit }) {
   }
 
   function flush () {
-    if (database === null || isDetached) return
+    if (!hasUnflushedCommit || isDetached) return
+    hasUnflushedCommit = false
     if (transactionStatements.length > 0) database.run('ROLLBACK')
     committedBytes = database.export()
     database.close()
@@ -75,6 +77,7 @@ function createConnection ({ sqlJs, storage, path, beforeWrite, onCommit }) {
     const result = runStatement(getDatabase(), sql, parameters)
     if (/^\s*(COMMIT|ROLLBACK)\s*;?\s*$/i.test(sql)) transactionStatements = []
     else if (isInTransaction ? isWrite : /^\s*BEGIN/i.test(sql)) transactionStatements.push({ sql, parameters })
+    hasUnflushedCommit ||= isCommit
     if (isCommit && !isDetached) onCommit()
     return result
   }

@@ -1,0 +1,137 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { seedAudioRecording } from '#test/support/audio-recording.js'
+import {
+  getControl, getPlaybackText, launchScreens, perform, pressBack, pressButtons, pressControl, queryControl, runAccessibilityAction, saveText, typeText
+} from '#test/support/screens.jsx'
+import { seedRecording } from '#test/support/test-context.js'
+
+async function seedLibrary (context) {
+  const categoryId = context.categories.findCategoryByName('Music').id
+  await seedAudioRecording(context, { name: 'Budget', markers: [{ positionMs: 5000, label: 'Café plan' }] })
+  await seedAudioRecording(context, { name: 'Chorus', categoryId, uploadState: 'uploaded', uploadedName: 'Chorus' })
+}
+
+async function searchFor (text) {
+  await pressButtons('Search')
+  await typeText('Search', text)
+}
+
+test('acceptance 1: a fresh install is empty and has three categories', async () => {
+  await launchScreens()
+  expect(screen.getByText('No recordings yet. Tap the button to record.')).toBeOnTheScreen()
+  await pressButtons('Categories')
+  expect(screen.getAllByRole('button', { name: /^Edit / }).map(button => button.props.accessibilityLabel)).toEqual(['Edit Work', 'Edit Music', 'Edit Memo'])
+})
+
+test('3,614,000 ms reads 1:00:14 in the row', async () => {
+  await launchScreens({ seed: context => seedRecording(context, { durationMs: 3_614_000 }) })
+  expect(screen.getByText('1:00:14')).toBeOnTheScreen()
+})
+
+test.each([
+  [{ uploadState: 'queued' }, 'Queued'],
+  [{ uploadState: 'uploading' }, 'Uploading'],
+  [{ uploadState: 'failed' }, 'Failed'],
+  [{ uploadState: 'uploaded', uploadedName: 'Lecture' }, 'Uploaded'],
+  [{ uploadState: 'uploaded', uploadedName: 'Draft' }, 'Uploaded (older name)']
+])('the badge for %j reads %s', async (fields, expectedBadge) => {
+  await launchScreens({ seed: context => seedRecording(context, fields) })
+  expect(screen.getByText(expectedBadge)).toBeOnTheScreen()
+})
+
+test('a recording whose file is missing says so and can be deleted', async () => {
+  await launchScreens({ seed: seedRecording })
+  await pressButtons(/^Lecture.*Audio file missing/, 'Delete', 'Delete recording')
+  expect(screen.getByText(/No recordings yet/)).toBeOnTheScreen()
+})
+
+test('Record starts at once in a library of 2,000 recordings', async () => {
+  const { device } = await launchScreens({
+    seed: context => context.database.runTransaction(() => Array.from({ length: 2000 }, () => seedRecording(context)))
+  })
+  await pressButtons('Record')
+  expect(device.microphone.captures).toHaveLength(1)
+})
+
+describe('with two recordings', () => {
+  let device
+
+  beforeEach(async () => {
+    ({ device } = await launchScreens({ seed: seedLibrary }))
+  })
+
+  test('a chip shows its count and filters the list', async () => {
+    await pressControl('Music, 1 recording', 'tab')
+    expect([queryControl(/^Budget/), queryControl(/^Chorus/)]).toEqual([null, expect.anything()])
+  })
+
+  test('the Favourites chip appears with the first favourite', async () => {
+    expect(queryControl(/^Favourites/, 'tab')).toBeNull()
+    await pressButtons(/^Budget/, 'Add to favourites', 'Back')
+    expect(getControl('Favourites, 1 recording', 'tab')).toBeOnTheScreen()
+  })
+
+  test('a marker result opens the Player at its moment', async () => {
+    await searchFor('CAFE')
+    await pressButtons('Café plan, 00:05')
+    expect(getPlaybackText()).toBe('00:05 of 00:08')
+  })
+
+  test('a search without results says so', async () => {
+    await searchFor('trombone')
+    expect(screen.getByText(/No name or marker contains “trombone”/)).toBeOnTheScreen()
+  })
+
+  test('the filter and the search are kept on return from the Player', async () => {
+    await pressControl(/^Music/, 'tab')
+    await searchFor('cho')
+    await pressButtons(/^Chorus/, 'Back')
+    expect(screen.getByDisplayValue('cho')).toBeOnTheScreen()
+    expect(getControl(/^Music/, 'tab')).toBeSelected()
+  })
+
+  test('a row is renamed through its action', async () => {
+    await runAccessibilityAction(getControl(/^Budget/), 'rename')
+    await saveText('Name', ' Forecast ')
+    expect(getControl(/^Forecast, Work/)).toBeOnTheScreen()
+  })
+
+  test('a refused name keeps the text and shows why', async () => {
+    await runAccessibilityAction(getControl(/^Budget/), 'rename')
+    await saveText('Name', 'a'.repeat(101))
+    expect([screen.getByDisplayValue('a'.repeat(101)), screen.getByText('Use 100 characters or fewer. This has 101.')]).toHaveLength(2)
+  })
+
+  test.each([[/^Budget/, /This is the only copy/], [/^Chorus/, /The copy on Google Drive is kept/]])('deleting %s says %s', async (rowName, expectedMessage) => {
+    await runAccessibilityAction(getControl(rowName), 'delete')
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
+  })
+
+  describe('both selected', () => {
+    beforeEach(async () => {
+      await perform(() => fireEvent(getControl(/^Budget/), 'longPress'))
+      await pressControl(/^Chorus/, 'checkbox')
+    })
+
+    test('they move together', async () => {
+      await pressButtons('Move to category')
+      await pressControl('Memo', 'radio')
+      expect(getControl('Memo, 2 recordings', 'tab')).toBeOnTheScreen()
+    })
+
+    test('Delete counts those with no other copy', async () => {
+      await pressButtons('Delete')
+      expect(screen.getByText(/1 of these has no other copy/)).toBeOnTheScreen()
+    })
+
+    test('they are deleted together', async () => {
+      await pressButtons('Delete', 'Delete recordings')
+      expect(device.storage.listFiles(device.storage.getDocumentsDirectory()).filter(path => path.endsWith('.m4a'))).toEqual([])
+    })
+
+    test('the back button ends the selection', async () => {
+      await pressBack()
+      expect(getControl('Record')).toBeOnTheScreen()
+    })
+  })
+})

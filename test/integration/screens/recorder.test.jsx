@@ -1,0 +1,199 @@
+import { fireEvent, render, screen } from '@testing-library/react-native'
+import {
+  advanceTime, getControl, getPlaybackText, launchScreens, perform, pressBack, pressButtons, pressControl, queryControl, saveText, selectRows
+} from '#test/support/screens.jsx'
+
+describe.each(['ios', 'android'])('on %s', platform => {
+  let device, App
+
+  beforeEach(async () => {
+    ({ device, App } = await launchScreens({ platform }))
+  })
+
+  const listAudioFiles = () => device.storage.listFiles(device.storage.getDocumentsDirectory()).filter(path => !path.endsWith('.sqlite'))
+
+  // The extra 100 ms covers the last partial AAC frame.
+  async function recordSeconds (seconds, buttonName = 'Record') {
+    await pressButtons(buttonName)
+    await advanceTime(seconds * 1000 + 100)
+  }
+
+  test('acceptance 2: Stop opens the Player with the recording and its format', async () => {
+    await recordSeconds(10)
+    await pressButtons('Stop')
+    expect(getPlaybackText()).toBe('00:00 of 00:10')
+    expect(screen.getByText('AAC 256 kbps · 48 kHz · Stereo')).toBeOnTheScreen()
+  })
+
+  test('acceptance 3: a pause is not part of the duration', async () => {
+    await recordSeconds(5)
+    await recordSeconds(5, 'Pause')
+    await recordSeconds(5, 'Resume')
+    await pressButtons('Stop')
+    expect(getPlaybackText()).toBe('00:00 of 00:10')
+  })
+
+  test('acceptance 4: tapping a marker plays from its position', async () => {
+    await recordSeconds(4)
+    await recordSeconds(4, 'Marker')
+    await pressButtons('Stop', 'Marker 1, 00:04', 'Play')
+    expect(device.speaker.getPositionMs()).toBe(4100)
+  })
+
+  test('acceptance 5: without permission, Record explains and creates no file', async () => {
+    device.microphone.setPermission('blocked')
+    await pressButtons('Record')
+    expect(screen.getByText('Microphone access is off. Open Settings to allow it.')).toBeOnTheScreen()
+    await pressButtons('Open Settings')
+    expect([device.app.getSettingsOpenCount(), listAudioFiles()]).toEqual([1, []])
+  })
+
+  test('a double tap on Record and on Stop makes one recording', async () => {
+    const pressTwice = control => perform(() => [control, control].forEach(element => fireEvent.press(element)))
+    await pressTwice(getControl('Record'))
+    await advanceTime(2000)
+    await pressTwice(getControl('Stop'))
+    await pressButtons('Back')
+    expect(screen.getAllByRole('button', { name: /^Recording \d{4}-\d\d-\d\d \d\d:\d\d,/ })).toHaveLength(1)
+  })
+
+  test('Discard asks first, and then leaves no file', async () => {
+    await recordSeconds(3)
+    await pressButtons('Discard')
+    expect(listAudioFiles()).not.toEqual([])
+    await pressButtons('Discard recording')
+    expect([listAudioFiles(), queryControl('Record')]).toEqual([[], expect.anything()])
+  })
+
+  test('a recording under 1 s returns to the Library with a message', async () => {
+    await recordSeconds(0.5)
+    await pressButtons('Stop')
+    expect(screen.getByText(/shorter than 1 second/)).toBeOnTheScreen()
+    expect(getControl('Record')).toBeOnTheScreen()
+  })
+
+  test('capture continues while a marker is labelled', async () => {
+    await recordSeconds(2)
+    await pressButtons('Marker', 'Label Marker 1')
+    await advanceTime(3000)
+    await saveText('Label', 'Budget')
+    expect([getControl('Budget, 00:02'), getControl('Elapsed time 00:05', 'timer')]).toHaveLength(2)
+  })
+
+  test('a call pauses the Recorder, which says why', async () => {
+    await recordSeconds(2)
+    await perform(device.audio.startCall)
+    expect(screen.getByText(/Paused by a phone call/)).toBeOnTheScreen()
+  })
+
+  test('markers and pauses are announced', async () => {
+    await recordSeconds(2)
+    await pressButtons('Marker', 'Pause')
+    expect(device.systemUi.announcements.slice(-3)).toEqual(['Recording', 'Marker 1 added at 00:02', 'Paused'])
+  })
+
+  test('the Library names the next input', async () => {
+    await perform(device.audio.connectInput)
+    expect(screen.getByText('Bluetooth')).toBeOnTheScreen()
+  })
+
+  test('one tap switches from a hands-free headset to the built-in microphone', async () => {
+    await perform(device.audio.connectInput)
+    await recordSeconds(2)
+    await pressButtons('Use built-in mic')
+    expect(screen.getByText(/^Built-in microphone/)).toBeOnTheScreen()
+  })
+
+  test('the Recorder and the Library show the same time left', async () => {
+    expect(screen.getByText('138 h left')).toBeOnTheScreen()
+    await recordSeconds(1)
+    expect(screen.getByText('Built-in microphone · 138 h left')).toBeOnTheScreen()
+  })
+
+  test('the input settings apply to the next recording', async () => {
+    await pressButtons('Settings')
+    await pressControl('Mono', 'radio')
+    await pressControl('44.1 kHz', 'radio')
+    await pressButtons('Back')
+    await recordSeconds(3)
+    expect(screen.getByText('AAC 256 kbps · 44.1 kHz · Mono')).toBeOnTheScreen()
+  })
+
+  test('Record files the recording under the selected chip', async () => {
+    await pressControl(/^Music/, 'tab')
+    await recordSeconds(2)
+    await pressButtons('Stop')
+    expect(getControl('Category, Music')).toBeOnTheScreen()
+  })
+
+  test('the shortcut opens the Recorder from another screen', async () => {
+    await pressButtons('Settings')
+    await perform(device.audio.pressShortcut)
+    expect(getControl('Recording', 'heading')).toBeOnTheScreen()
+  })
+
+  test('a failed save can be completed from the Library', async () => {
+    await recordSeconds(3)
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
+    device.storage.setAvailableBytes(0)
+    await pressButtons('Stop', 'Go to Library')
+    device.storage.setAvailableBytes(1e9)
+    await pressButtons('Save recording')
+    expect(getControl(/^Recording .*00:03/)).toBeOnTheScreen()
+  })
+
+  test('the launch after a kill offers the recovered recording', async () => {
+    await recordSeconds(6)
+    screen.unmount()
+    await launchScreens({ device })
+    await pressButtons('Listen')
+    expect(getPlaybackText()).toBe('00:00 of 00:06')
+  })
+
+  test('a remounted app returns to the running Recorder', async () => {
+    await recordSeconds(2)
+    screen.unmount()
+    await advanceTime(3000)
+    render(<App />)
+    await advanceTime(0)
+    expect(getControl('Elapsed time 00:05', 'timer')).toBeOnTheScreen()
+  })
+
+  test('the backup notice follows only the first save', async () => {
+    await recordSeconds(2)
+    await pressButtons('Stop')
+    expect(screen.getByText(/not in this phone’s cloud backup/)).toBeOnTheScreen()
+    await pressButtons('Back')
+    await recordSeconds(2)
+    await pressButtons('Stop')
+    expect(screen.queryByText(/cloud backup/)).toBeNull()
+  })
+})
+
+describe('Android’s back button', () => {
+  beforeEach(async () => {
+    await launchScreens({ platform: 'android' })
+    await pressButtons('Record')
+    await advanceTime(2100)
+    await pressBack()
+  })
+
+  test('it offers to stop and save', async () => {
+    await pressButtons('Stop and save')
+    expect(selectRows('SELECT status FROM recordings')).toEqual([{ status: 'ready' }])
+  })
+
+  test('a second press closes the question and keeps recording', async () => {
+    await pressBack()
+    expect(getControl('Recording', 'heading')).toBeOnTheScreen()
+  })
+})
+
+test('3,614,000 ms reads 1:00:14 in the timer', async () => {
+  const { device } = await launchScreens()
+  await pressButtons('Record')
+  await perform(() => device.app.setState('background'))
+  await advanceTime(3_614_000)
+  await perform(() => device.app.setState('active'))
+  expect(screen.getByText('1:00:14')).toBeOnTheScreen()
+})
