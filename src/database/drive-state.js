@@ -1,6 +1,8 @@
 // Queries over the Drive columns of several tables.
 
-import { IN_JSON_ARRAY } from './table.js'
+import { defineTable, IN_JSON_ARRAY } from './table.js'
+
+const recordingTable = defineTable({ tableName: 'recordings' })
 
 /** Forgets every id and upload state that belongs to one Drive account. */
 export function clearDriveState (database) {
@@ -16,6 +18,14 @@ export function settleUploadStates (database, recordingIds) {
   database.execute(`
     UPDATE recordings SET upload_state = iif(uploaded_at IS NULL, 'none', 'uploaded'), upload_error = NULL
     WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(recordingIds)])
+}
+
+/** Returns `{ recordingId, name, sizeBytes }` for the ready recordings among `recordingIds`, in that order. */
+export function listUploadableRecordings (database, recordingIds) {
+  // CROSS JOIN fixes the join order, so each id is one primary key lookup.
+  return recordingTable.selectAll(database, `
+    SELECT recordings.id AS recording_id, name, size_bytes FROM json_each(?) AS ids CROSS JOIN recordings ON recordings.id = ids.value
+    WHERE status = 'ready' ORDER BY ids.key`, [JSON.stringify(recordingIds)])
 }
 
 /** Returns the subset of `recordingIds` that has a row of any status. */

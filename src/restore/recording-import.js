@@ -12,7 +12,7 @@ import { saveSidecar } from '#src/database/sidecars.js'
 import { isLiveFile } from '#src/drive/files.js'
 import { MAX_MARKER_COUNT } from '#src/library/marker-rules.js'
 import { formatMarkerText } from '#src/library/marker-text.js'
-import { MAX_SIDECAR_BYTES } from '#src/upload/drive-layout.js'
+import { isAudioFile, MAX_SIDECAR_BYTES } from '#src/upload/drive-layout.js'
 import { parseSidecar } from './sidecar-parser.js'
 
 const NO_SIDECAR = { file: null, markers: [], skippedLineCount: 0, isOversized: false }
@@ -36,9 +36,15 @@ export function createRecordingImport ({ driveClient, database, categories, mark
     }
   }
 
-  async function readSidecar (sidecarFileId, durationMs, signal) {
-    const file = sidecarFileId && await driveClient.getFile(sidecarFileId, { signal })
-    if (!isLiveFile(file)) return NO_SIDECAR
+  /** The sidecar can be newer than the listing, if another phone was still uploading. */
+  async function findSidecarFile ({ recordingId, sidecarFileId }, signal) {
+    const listedFile = sidecarFileId && await driveClient.getFile(sidecarFileId, { signal })
+    return isLiveFile(listedFile) ? listedFile : (await driveClient.listFiles({ recordingId, signal })).find(file => !isAudioFile(file))
+  }
+
+  async function readSidecar (source, durationMs, signal) {
+    const file = await findSidecarFile(source, signal)
+    if (!file) return NO_SIDECAR
     if (Number(file.size) > MAX_SIDECAR_BYTES) return { ...NO_SIDECAR, file, isOversized: true }
     return { ...NO_SIDECAR, file, ...parseSidecar(await driveClient.downloadBinary(file, { signal }), durationMs) }
   }
@@ -70,7 +76,7 @@ export function createRecordingImport ({ driveClient, database, categories, mark
   /** `source` is an entry of listDriveRecordings, and `downloadPath` holds its whole audio file. */
   async function importRecording ({ source, downloadPath, signal }) {
     const audio = await readAudio(downloadPath)
-    const sidecar = await readSidecar(source.sidecarFileId, audio.durationMs, signal)
+    const sidecar = await readSidecar(source, audio.durationMs, signal)
 
     const filePath = paths.getRelativeRecordingPath(source.recordingId)
     await fileSystem.moveFile(downloadPath, paths.resolvePath(filePath))

@@ -31,10 +31,13 @@ export function createDriveServices ({ recorder, ...context }, driveClient = cre
   startTransferNotification({ ...base, transfers })
 
   async function initialize () {
-    uploads.removeOrphanedJobs()
-    await downloadHandler.removeOrphanedFiles(base.jobStore.listJobs())
-    await driveAccount.initialize()
-    await transfers.startQueue()
+    try {
+      await driveAccount.initialize()
+      uploads.removeOrphanedJobs()
+      await downloadHandler.removeOrphanedFiles(base.jobStore.listJobs())
+    } finally {
+      await transfers.startQueue()
+    }
   }
 
   return { driveAccount, transfers, uploads, initialize, driveClient, jobStore: base.jobStore }

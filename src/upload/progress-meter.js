@@ -12,6 +12,8 @@ export function createProgressMeter ({ job, clock, onProgress }) {
     if (!firstSample || bytesTransferred < firstSample.bytesTransferred) firstSample = { timeMs: nowMs, bytesTransferred }
 
     const totalBytes = Math.max(job.sizeBytes, bytesTransferred)
+    // An empty file has no fraction to show.
+    if (totalBytes === 0) return
     if (!isCheckpoint && bytesTransferred < totalBytes && nowMs - lastReportMs < REPORT_INTERVAL_MS) return
     lastReportMs = nowMs
 

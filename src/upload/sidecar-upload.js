@@ -9,7 +9,7 @@ import { formatMarkerText } from '#src/library/marker-text.js'
 import { ensureCategoryFolder } from './category-folders.js'
 import { describeSidecarFile, MAX_SIDECAR_BYTES } from './drive-layout.js'
 
-export function createSidecarUpload ({ database, recordings, markers, driveClient }) {
+export function createSidecarUpload ({ database, recordings, categories, markers, driveClient }) {
   const getMarkerText = recordingId => formatMarkerText(markers.listMarkers(recordingId))
 
   function saveStoredText (recordingId, sidecarFile, markerText) {
@@ -36,12 +36,16 @@ export function createSidecarUpload ({ database, recordings, markers, driveClien
     return sidecarFile
   }
 
-  async function createSidecar (recordingId, audioFile, reservedId, signal) {
-    // The sidecar goes beside the audio, unless the user moved that to a folder that the app cannot access.
+  /** The sidecar goes beside the audio, unless the user moved that to a folder that the app cannot access. */
+  async function resolveFolderId (recordingId, audioFile, signal) {
     const { categoryId } = recordings.getRecording(recordingId)
-    const audioFolder = audioFile.parents?.[0] && await driveClient.getFile(audioFile.parents[0], { signal })
-    const folderId = audioFolder?.id ?? await ensureCategoryFolder({ database, driveClient, categoryId, signal })
+    const parentId = audioFile.parents?.[0]
+    const isAccessible = parentId && (parentId === categories.getCategory(categoryId).driveFolderId || await driveClient.getFile(parentId, { signal }))
+    return isAccessible ? parentId : ensureCategoryFolder({ database, driveClient, categoryId, signal })
+  }
 
+  async function createSidecar (recordingId, audioFile, reservedId, signal) {
+    const folderId = await resolveFolderId(recordingId, audioFile, signal)
     return createOnce({
       drive: driveClient,
       reservedId,

@@ -54,9 +54,9 @@ export function createTransferQueue (dependencies) {
   // The database refused a write, as on a full phone. Without the pause the same job would fail in a loop.
   function pauseAfterFailure (error) {
     console.warn('Transfer queue failed', error)
-    events.emit('notice', { message: 'Drive transfers are paused. Check that this phone has free space.', tone: 'error' })
+    if (isRunning) events.emit('notice', { message: 'Drive transfers are paused. Check that this phone has free space.', tone: 'error' })
     isRunning = false
-    clock.setTimeout(() => startQueue().catch(pauseAfterFailure), RETRY_DELAYS_MS[1])
+    clock.setTimeout(startQueue, RETRY_DELAYS_MS[1])
   }
 
   function startRun (job) {
@@ -88,10 +88,14 @@ export function createTransferQueue (dependencies) {
 
   /** A job that is 'active' at this point was interrupted by a process kill or a database failure. */
   async function startQueue () {
-    requeueJobs(job => job.state === 'active' && job.id !== activeRun?.job.id, { state: 'queued' })
-    await network.refreshConnection()
-    isRunning = true
-    updateQueue()
+    try {
+      requeueJobs(job => job.state === 'active' && job.id !== activeRun?.job.id, { state: 'queued' })
+      await network.refreshConnection()
+      isRunning = true
+      updateQueue()
+    } catch (error) {
+      pauseAfterFailure(error)
+    }
   }
 
   /** Resolves once the jobs have stopped and their temporary files are removed. */

@@ -1,17 +1,15 @@
 // Turns the user's upload commands and the auto-upload rules into queue jobs.
 
+import { listUploadableRecordings } from '#src/database/drive-state.js'
 import { isUploadJob, REQUEUED } from './job-store.js'
 
 const MANUAL = { isAutomatic: false, needsConfirmation: false }
+const RECORDING_JOB = { kind: 'recording' }
+const MARKERS_JOB = { kind: 'markers', sizeBytes: 0 }
 
-export function createUploads ({ jobStore, transfers, driveAccount, playerHold, sidecarUpload, recordings, settings, appState, events }) {
+export function createUploads ({ jobStore, transfers, driveAccount, playerHold, sidecarUpload, recordings, settings, database, appState, events }) {
   function addJobs (recordingIds, fields) {
-    jobStore.addJobs(
-      recordingIds
-        .map(recordingId => recordings.getRecording(recordingId))
-        .filter(recording => recording?.status === 'ready')
-        .map(({ id, name, sizeBytes }) => ({ recordingId: id, name, sizeBytes: fields.kind === 'markers' ? 0 : sizeBytes, ...fields }))
-    )
+    jobStore.addJobs(listUploadableRecordings(database, recordingIds).map(recording => ({ ...recording, ...fields })))
   }
 
   const findUploadJobs = recordingIds => recordingIds.map(jobStore.getJob).filter(job => job && isUploadJob(job))
@@ -28,7 +26,7 @@ export function createUploads ({ jobStore, transfers, driveAccount, playerHold, 
       if (job.kind === 'markers') jobStore.updateJobs([job], { kind: 'recording', sizeBytes: recordings.getRecording(job.recordingId).sizeBytes })
     }
     expediteJobs(jobs)
-    addJobs(recordingIds, { kind: 'recording' })
+    addJobs(recordingIds, RECORDING_JOB)
   }
 
   function hasOutdatedMarkers (recordingId) {
@@ -37,16 +35,16 @@ export function createUploads ({ jobStore, transfers, driveAccount, playerHold, 
 
   function updateMarkers (recordingId, { overwrite = false } = {}) {
     expediteJobs(findUploadJobs([recordingId]), { overwritesSidecar: overwrite })
-    if (hasOutdatedMarkers(recordingId)) addJobs([recordingId], { kind: 'markers', overwritesSidecar: overwrite })
+    if (hasOutdatedMarkers(recordingId)) addJobs([recordingId], { ...MARKERS_JOB, overwritesSidecar: overwrite })
   }
 
   // A lost connection still queues jobs, which continue after Reconnect. A deliberate disconnect does not.
   const isAutoUploadEnabled = () => driveAccount.getState().email !== null && settings.getSettings().autoUpload
 
   /** An exception would abort the save or marker change that emitted the event. */
-  function addAutomaticJob (recordingId, kind) {
+  function addAutomaticJob (recordingId, fields) {
     try {
-      addJobs([recordingId], { kind, isAutomatic: appState.isActive() })
+      addJobs([recordingId], { ...fields, isAutomatic: appState.isActive() })
     } catch (error) {
       console.warn(`Queueing recording ${recordingId} failed`, error)
       events.emit('notice', { message: 'Couldn’t queue the automatic upload.', tone: 'error' })
@@ -56,16 +54,18 @@ export function createUploads ({ jobStore, transfers, driveAccount, playerHold, 
   events.on('recordingSaved', ({ recordingId, source }) => {
     if (!isAutoUploadEnabled()) return
     if (source !== 'recovery') playerHold.expectPlayer(recordingId)
-    addAutomaticJob(recordingId, 'recording')
+    addAutomaticJob(recordingId, RECORDING_JOB)
   })
 
   events.on('markersChanged', ({ recordingId }) => {
-    if (isAutoUploadEnabled() && hasOutdatedMarkers(recordingId)) addAutomaticJob(recordingId, 'markers')
+    if (isAutoUploadEnabled() && hasOutdatedMarkers(recordingId)) addAutomaticJob(recordingId, MARKERS_JOB)
   })
 
   events.on('recordingsChanged', ({ recordingIds }) => {
-    for (const job of findUploadJobs(recordingIds ?? [])) {
-      const name = recordings.getRecording(job.recordingId)?.name ?? job.name
+    const queuedIds = recordingIds?.filter(jobStore.getJob) ?? []
+    if (queuedIds.length === 0) return
+    for (const { recordingId, name } of listUploadableRecordings(database, queuedIds)) {
+      const job = jobStore.getJob(recordingId)
       if (name !== job.name) jobStore.updateJobs([job], { name })
     }
   })

@@ -76,6 +76,18 @@ describe('markers', () => {
     expect(app.uploads.hasOutdatedMarkers(RECORDING_ID)).toBe(false)
   })
 
+  test('a sidecar that arrives after the listing is restored', async () => {
+    const { sidecarFile } = addDriveRecording(fixture.server, { content, sidecarContent: '00:01 Late\n' })
+    fixture.server.trashFile(sidecarFile.id)
+    await app.restore.loadItems()
+    fixture.server.untrashFile(sidecarFile.id)
+
+    app.restore.restoreItems([RECORDING_ID])
+    await drainQueue(app)
+
+    expect(listLabels()).toEqual(['Late'])
+  })
+
   test('skipped lines are counted in a message, and the rest is restored', async () => {
     await restoreRecording({ sidecarContent: '\ufeff0:09 Second\r\nNotes\r\n10:01 Too late\r\n\r\n0:02\tFirst' })
 

@@ -127,6 +127,15 @@ describe('stored files', () => {
     expect(listDrivePaths(server)).toEqual(LECTURE_PATHS)
   })
 
+  test('recordings are uploaded in the order given', async () => {
+    const recordingIds = ['B', 'C', 'A'].map(name => seedUploadableRecording(app, { name }).id)
+
+    app.uploads.enqueueUploads(recordingIds.reverse())
+    await drainQueue(app)
+
+    expect(listAudioFiles(server).map(file => file.name)).toEqual(['A.m4a', 'C.m4a', 'B.m4a'])
+  })
+
   test('a missing local file fails with a message', async () => {
     const recording = seedUploadableRecording(app)
     app.device.storage.remove(app.context.paths.resolvePath(recording.filePath))
