@@ -5,9 +5,12 @@ export const fonts = {
   display: 'DepartureMono-Regular'
 }
 
-// Limits of the system text size. The display font is already large.
-export const MAX_FONT_SCALE = 2
-export const MAX_DISPLAY_FONT_SCALE = 1.2
+const MAX_FONT_SCALE = 2
+// The display font is already large, and a bar's labels stop growing as those of the system's tab bar do.
+const MAX_FONT_SCALES = { title: 1.2, timer: 1.2, panelLabel: 1.5, heading: 1.5, barLabel: 1.2 }
+
+/** The limit of the system text size for a text variant. */
+export const getMaxFontScale = variant => MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE
 
 // Line heights leave room for the system font that draws other scripts and emoji.
 export const textVariants = {
@@ -19,6 +22,7 @@ export const textVariants = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 19 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
+  barLabel: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17, letterSpacing: 0.6, textTransform: 'uppercase' },
   buttonStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18, letterSpacing: 0.3, textTransform: 'uppercase' },
   button: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18, letterSpacing: 0.3, textTransform: 'uppercase' }

@@ -12,7 +12,7 @@ export function OptionRow ({ label, detail, icon, isChecked, isDestructive = fal
   const isRadio = isChecked !== undefined
 
   return (
-    <Touchable role={isRadio ? 'radio' : 'button'} aria-label={label} aria-checked={isChecked} accessibilityHint={detail} style={[styles.row, { borderColor: colors.divider }]} {...props}>
+    <Touchable role={isRadio ? 'radio' : 'button'} aria-label={label} aria-checked={isChecked} accessibilityHint={detail} style={[styles.row, { borderColor: colors.border }]} {...props}>
       {icon && <Icon name={icon} size={22} color={color} />}
       <View style={styles.text}>
         <Text color={color}>{label}</Text>
@@ -24,6 +24,6 @@ export function OptionRow ({ label, detail, icon, isChecked, isDestructive = fal
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: spacing.sm, flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderBottomWidth: 1 },
+  row: { minHeight: 52, paddingVertical: spacing.sm, flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderBottomWidth: StyleSheet.hairlineWidth },
   text: { flex: 1 }
 })

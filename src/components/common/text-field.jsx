@@ -1,14 +1,14 @@
 import { StyleSheet, TextInput } from 'react-native'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { MIN_TOUCH_SIZE, spacing } from '#src/styles/spacing.js'
-import { MAX_FONT_SCALE, textVariants } from '#src/styles/typography.js'
+import { getMaxFontScale, textVariants } from '#src/styles/typography.js'
 
 export function TextField ({ label, isInvalid = false, style, ...props }) {
   const { colors } = useTheme()
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       style={[styles.input, { color: colors.text, backgroundColor: colors.background, borderColor: isInvalid ? colors.error : colors.textSecondary }, style]}

@@ -1,13 +1,12 @@
 import { Text as NativeText } from 'react-native'
 import { useTheme } from '#src/hooks/use-theme.js'
-import { fonts, MAX_DISPLAY_FONT_SCALE, MAX_FONT_SCALE, textVariants } from '#src/styles/typography.js'
+import { getMaxFontScale, textVariants } from '#src/styles/typography.js'
 
 const SHADOW_ALPHA = '59'
 
 /** `variant` names a text variant and `color` a theme token. */
 export function Text ({ variant = 'body', color = 'text', style, ...props }) {
   const { colors, hasTextShadow } = useTheme()
-  const variantStyle = textVariants[variant]
   const shadowStyle = hasTextShadow && color !== 'textOnAccent' && {
     textShadowColor: colors[color] + SHADOW_ALPHA,
     textShadowOffset: { width: 0, height: 0 },
@@ -16,9 +15,9 @@ export function Text ({ variant = 'body', color = 'text', style, ...props }) {
 
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontFamily === fonts.display ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       // The layout is left to right, also for a name in a right-to-left script.
-      style={[variantStyle, { color: colors[color], textAlign: 'left' }, shadowStyle, style]}
+      style={[textVariants[variant], { color: colors[color], textAlign: 'left' }, shadowStyle, style]}
       {...props}
     />
   )

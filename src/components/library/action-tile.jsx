@@ -4,7 +4,6 @@ import { Text } from '#src/components/common/text.jsx'
 import { Touchable } from '#src/components/common/touchable.jsx'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { spacing } from '#src/styles/spacing.js'
-import { MAX_DISPLAY_FONT_SCALE } from '#src/styles/typography.js'
 
 /** One of useRecordingActions' actions, as an icon over a label. */
 export function ActionTile ({ action, ...props }) {
@@ -14,7 +13,7 @@ export function ActionTile ({ action, ...props }) {
   return (
     <Touchable aria-label={action.label} isFilled style={[styles.tile, { backgroundColor: action.isDestructive ? colors.error : colors.backgroundSecondary }]} {...props}>
       <Icon name={action.icon} size={22} color={color} />
-      <Text variant='caption' color={color} maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>{action.shortLabel ?? action.label}</Text>
+      <Text variant='barLabel' color={color}>{action.shortLabel ?? action.label}</Text>
     </Touchable>
   )
 }

@@ -40,13 +40,13 @@ function RecordControls () {
   return (
     <Row style={styles.recordControls}>
       <View style={styles.side}>
-        {remainingMs !== null && <Text variant='caption' color={isSpaceLow ? 'warning' : 'textSecondary'}>{formatTimeSpan(remainingMs)} left</Text>}
+        {remainingMs !== null && <Text variant='barLabel' color={isSpaceLow ? 'warning' : 'textSecondary'}>{formatTimeSpan(remainingMs)} left</Text>}
       </View>
       <Touchable aria-label='Record' isFilled style={[styles.ring, { borderColor: colors.text }]} onPress={() => runAction(startRecording, 'Recording couldn’t start. Try again.')}>
         <View style={[styles.dot, { backgroundColor: colors.accent }]} />
       </Touchable>
       <View style={[styles.side, styles.trailing]}>
-        {inputLabel && <IconLabel variant='caption' icon={inputLabel.icon} label={inputLabel.short} />}
+        {inputLabel && <IconLabel variant='barLabel' icon={inputLabel.icon} label={inputLabel.short} />}
       </View>
     </Row>
   )

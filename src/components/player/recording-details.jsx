@@ -13,6 +13,9 @@ import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { selectCategoryName } from '#src/store/selectors.js'
 import { MIN_TOUCH_SIZE, spacing } from '#src/styles/spacing.js'
 
+// A longer name is set smaller, so that the controls stay on screen.
+const MAX_HEADING_LENGTH = 40
+
 export function RecordingDetails ({ recording }) {
   const showSheet = useShowSheet()
   const categoryName = useSelector(state => selectCategoryName(state, recording.categoryId))
@@ -21,7 +24,7 @@ export function RecordingDetails ({ recording }) {
   return (
     <View style={styles.details}>
       <Touchable aria-label='Rename' aria-valuetext={recording.name} style={styles.name} onPress={() => showSheet(<RenameSheet recording={recording} />)}>
-        <Text variant='heading' style={styles.nameText}>{recording.name}</Text>
+        <Text variant={recording.name.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'} style={styles.nameText}>{recording.name}</Text>
         <Icon name='pencil-outline' size={18} color='textSecondary' />
       </Touchable>
       <Row wrap spread style={styles.facts}>

@@ -14,6 +14,7 @@ import { spacing } from '#src/styles/spacing.js'
 
 function describeProgress (progress) {
   if (!progress?.totalBytes) return 'Contacting Drive'
+  if (progress.bytesTransferred >= progress.totalBytes) return 'Finishing'
   const bytes = `${formatBytes(progress.bytesTransferred)} of ${formatBytes(progress.totalBytes)}`
   return progress.remainingMs === null ? bytes : `${bytes} · ${formatTimeSpan(progress.remainingMs)} left`
 }

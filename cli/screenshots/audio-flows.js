@@ -1,0 +1,123 @@
+// Flows through the Recorder and the Player.
+
+import { getSpeechLevelDb } from './sample-library.js'
+
+const THREE_HOURS_MS = 3 * 3600_000
+
+const operateMicrophone = (page, call) => page.evaluate(`preview.device.microphone.${call}`)
+
+async function recordWithMarkers ({ page, tapControl }, markerDelaysMs) {
+  await operateMicrophone(page, `setLevelDb(${getSpeechLevelDb})`)
+  await tapControl('Record')
+  for (const delayMs of markerDelaysMs) {
+    await page.waitForTimeout(delayMs)
+    await tapControl('Marker')
+  }
+}
+
+export async function captureRecorder (phone) {
+  const { capture, getControl, tapControl, waitForText, setConditions, callPreview } = phone
+  await recordWithMarkers(phone, [700, 900, 3500])
+  await tapControl('Label Marker 2')
+  await getControl('Label', 'textbox').fill('Hiring plan')
+  await capture('sheet-marker-label')
+  await tapControl('Save')
+  await capture('recorder')
+
+  await tapControl('Pause')
+  await capture('recorder-paused')
+  await tapControl('Discard')
+  await capture('sheet-discard')
+  await tapControl('Keep')
+  await tapControl('Resume')
+  await callPreview('pressBack')
+  await capture('sheet-stop-and-save')
+  await tapControl('Keep recording')
+  await setConditions({ isCallActive: true })
+  await capture('recorder-interrupted')
+
+  await setConditions({ isCallActive: false, availableMegabytes: 0 })
+  await tapControl('Stop')
+  await waitForText('Not saved yet')
+  await capture('recorder-save-failed')
+  await tapControl('Go to Library')
+  await capture('library-save-failed')
+  await setConditions({ availableMegabytes: 4000 })
+  await tapControl('Save recording')
+  await tapControl(/^Recording/)
+  await capture('player-first-save')
+}
+
+export async function captureRecorderProblems (phone) {
+  const { capture, page, tapControl, waitForText, setConditions, relaunch } = phone
+  await setConditions({ isHeadsetConnected: true, availableMegabytes: 4000 })
+  await recordWithMarkers(phone, [1500])
+  await capture('recorder-headset')
+  await setConditions({ isHeadsetConnected: false, availableMegabytes: 80 })
+  await waitForText('Storage is low')
+  await capture('recorder-low-storage')
+
+  await operateMicrophone(page, 'setLevelDb(-160)')
+  await waitForText('No sound')
+  await capture('recorder-silent')
+
+  await relaunch()
+  await waitForText('It recovered')
+  await capture('library-recovered-low-storage')
+
+  await setConditions({ availableMegabytes: 4000 })
+  await relaunch()
+  await operateMicrophone(page, 'writeGarbage()')
+  await recordWithMarkers(phone, [1500])
+  await tapControl('Stop')
+  await waitForText('can’t read')
+  await capture('library-unreadable')
+
+  // The clock jumps, and the encoder writes only a few frames for that time.
+  await operateMicrophone(page, 'writeGarbage(false)')
+  await recordWithMarkers(phone, [500])
+  await page.evaluate(offsetMs => {
+    const getElapsedMs = performance.now.bind(performance)
+    globalThis.preview.device.microphone.setCaptureRate(0.001)
+    performance.now = () => getElapsedMs() + offsetMs
+  }, THREE_HOURS_MS)
+  await waitForText(/^3:00/)
+  await operateMicrophone(page, 'setCaptureRate(1)')
+  await capture('recorder-three-hours')
+}
+
+export async function capturePlayer ({ capture, page, importSamples, tapControl }) {
+  await importSamples()
+  await tapControl(/^Budget review/)
+  await tapControl('Next marker')
+  await tapControl('Next marker')
+  await tapControl('Forward 15 seconds')
+  await tapControl('Forward 15 seconds')
+  await tapControl('Forward 15 seconds')
+  await tapControl('Play')
+  await capture('player')
+
+  await tapControl('Loop', 'switch')
+  await tapControl('Skip silence', 'switch')
+  await capture('player-loop')
+  for (const [controlName, name, closeLabel] of [[/^Speed/, 'speed'], ['More actions', 'player-menu'], ['Edit Hiring plan', 'marker', 'Done'], ['Upload to Drive', 'connect']]) {
+    await tapControl(controlName)
+    await capture(`sheet-${name}`)
+    await tapControl(closeLabel ?? 'Cancel')
+  }
+  await tapControl('Save clip')
+  await capture('player-clip-saved')
+
+  await tapControl('Back')
+  await capture('library-mini-player')
+  await tapControl(/^Organic/)
+  await capture('player-lecture')
+  await tapControl('Next marker')
+  for (let step = 0; step < 4; step++) await tapControl('Zoom in')
+  await capture('player-zoomed')
+
+  // The copy never completes, so its progress sheet stays open.
+  await page.evaluate(() => globalThis.preview.device.kill())
+  await tapControl('Share file')
+  await capture('sheet-progress')
+}

@@ -1,0 +1,87 @@
+// A flow through uploads and Restore, against the local Drive server.
+
+import { isLaterChunk, listSidecarFiles } from '#test/support/drive-app.js'
+
+export async function captureDrive ({ capture, page, driveServer, importSamples, getControl, tapControl, waitForText, dragControl, signIn, setConditions, executeSql, relaunch }) {
+  async function captureQueue (name) {
+    await tapControl('Settings')
+    await tapControl(/^Upload queue/)
+    await capture(name)
+    await tapControl('Back')
+    await tapControl('Back')
+  }
+
+  await importSamples()
+  await tapControl('Settings')
+  await signIn('Connect')
+  await waitForText('personal@example.com')
+  await capture('settings')
+  await tapControl('Disconnect')
+  await capture('sheet-disconnect')
+  await tapControl('Cancel')
+  await tapControl('Back')
+
+  await dragControl(getControl(/^Budget review/), { holdMs: 900 })
+  await tapControl('Select all')
+  await setConditions({ connection: 'none' })
+  await tapControl('Upload')
+  await captureQueue('queue-offline')
+
+  // The first job completes, the second meets a full Drive, and the third is held before its second chunk.
+  let sessionCount = 0
+  const { heldRequest, release: releaseUpload } = driveServer.holdNextRequest(request => sessionCount === 3 && isLaterChunk(request))
+  driveServer.setFaultInjector(({ kind }) => {
+    if (kind === 'initiate' && ++sessionCount === 2) return { type: 'error', status: 403, reason: 'storageQuotaExceeded' }
+  })
+  await setConditions({ connection: 'wifi' })
+  await heldRequest
+  await capture('library-badges')
+  await captureQueue('queue-drive-full')
+  driveServer.clearFaults()
+  releaseUpload()
+  await page.waitForFunction(() => globalThis.preview.executeSql("SELECT 1 FROM recordings WHERE upload_state IN ('queued', 'uploading')").length === 0)
+
+  await tapControl(/^Budget review/)
+  await tapControl('Rename')
+  await getControl('Name', 'textbox').fill('Budget review, final')
+  await tapControl('Save')
+  await tapControl('Add marker')
+  await capture('player-update-markers')
+  driveServer.revokeAccess()
+  await tapControl('Update markers on Drive')
+  await tapControl('Back')
+  await waitForText('Reconnect Google Drive')
+  await capture('library-reconnect')
+  await signIn('Reconnect Google Drive')
+  await getControl(/older name/).waitFor()
+  await capture('library-older-name')
+
+  await tapControl(/^Budget review/)
+  driveServer.writeFile(listSidecarFiles(driveServer)[0].id, '00:10 Edited on a computer')
+  await tapControl('Forward 15 seconds')
+  await tapControl('Add marker')
+  await tapControl('Update markers on Drive')
+  await tapControl('Markers edited on Drive')
+  await capture('sheet-replace-markers')
+
+  await executeSql('DELETE FROM transfer_jobs')
+  await executeSql('DELETE FROM recordings')
+  await relaunch()
+  await capture('library-empty-connected')
+  const { release } = driveServer.holdNextRequest('list')
+  await tapControl('Restore from Drive')
+  await capture('restore-loading')
+  release({ type: 'error', status: 503 })
+  await waitForText('Try again')
+  await capture('restore-error')
+  await tapControl('Try again')
+  await tapControl(/^Budget review/, 'checkbox')
+  await capture('restore')
+  await setConditions({ connection: 'cellular' })
+  await tapControl(/^Restore 1/)
+  await capture('restore-queued')
+  await setConditions({ connection: 'wifi' })
+  await tapControl(/^Restore all/)
+  await waitForText('Nothing to restore')
+  await capture('restore-empty')
+}
