@@ -1,4 +1,5 @@
 import { createAbortError } from '#src/common/abort.js'
+import { runBestEffort } from '#src/common/best-effort.js'
 import { NetworkError } from './http.js'
 
 const IDLE_TIMEOUT_MS = 30_000
@@ -37,8 +38,8 @@ export function createDownloader ({ nativeModules: { fileSystem: nativeFileSyste
       nativeFileSystem.stopDownload(jobId)
       await fileSystem.remove(path)
       // Android's download thread can create the file after stopDownload.
-      const removeFile = () => fileSystem.remove(path)
-      completion.then(removeFile, removeFile).catch(cause => console.warn('Removing an interrupted download failed', cause))
+      const removeFile = () => runBestEffort('Removing an interrupted download', () => fileSystem.remove(path))
+      completion.then(removeFile, removeFile)
       throw error
     } finally {
       clock.clearTimeout(watchdogId)

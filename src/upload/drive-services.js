@@ -1,3 +1,4 @@
+import { runBestEffort } from '#src/common/best-effort.js'
 import { createDriveClient } from '#src/drive/drive-client.js'
 import { createNetwork } from '#src/platform/network.js'
 import { createDownloadHandler } from '#src/restore/download-handler.js'
@@ -11,11 +12,10 @@ import { createUploadHandler } from './upload-handler.js'
 import { createUploads } from './uploads.js'
 
 /** Connects the Drive client, the account and the transfer queue. Jobs can be queued at once, and run after `initialize`. */
-export function createDriveServices ({ recorder, ...context }, driveClient = createDriveClient(context)) {
+export function createDriveServices (context) {
   const base = {
     ...context,
-    recorder,
-    driveClient,
+    driveClient: createDriveClient(context),
     network: createNetwork(context.nativeModules),
     jobStore: createJobStore(context),
     playerHold: createPlayerHold(context)
@@ -31,14 +31,11 @@ export function createDriveServices ({ recorder, ...context }, driveClient = cre
   startTransferNotification({ ...base, transfers })
 
   async function initialize () {
-    try {
-      await driveAccount.initialize()
-      uploads.removeOrphanedJobs()
-      await downloadHandler.removeOrphanedFiles(base.jobStore.listJobs())
-    } finally {
-      await transfers.startQueue()
-    }
+    await driveAccount.initialize()
+    await runBestEffort('Removing orphaned jobs', uploads.removeOrphanedJobs)
+    await runBestEffort('Removing orphaned downloads', () => downloadHandler.removeOrphanedFiles(base.jobStore.listJobs()))
+    await transfers.startQueue()
   }
 
-  return { driveAccount, transfers, uploads, initialize, driveClient, jobStore: base.jobStore }
+  return { driveAccount, transfers, uploads, initialize, driveClient: base.driveClient, jobStore: base.jobStore }
 }

@@ -1,3 +1,4 @@
+import { isRecorderBusy } from '#src/recorder/status.js'
 import { isBackingOff } from './retry-policy.js'
 
 const WAIT_REASON_BY_ACCOUNT_STATUS = {
@@ -12,8 +13,7 @@ export function getQueueWaitReason ({ accountStatus, connection, wifiOnly, recor
   if (accountStatus !== 'connected') return WAIT_REASON_BY_ACCOUNT_STATUS[accountStatus]
   if (connection === 'offline') return 'offline'
   if (connection === 'cellular' && wifiOnly) return 'wifi'
-  // After a failed save the microphone is off, and the recorder can stay in that state indefinitely.
-  return recorderStatus === 'idle' || recorderStatus === 'saveFailed' ? null : 'recording'
+  return isRecorderBusy(recorderStatus) ? 'recording' : null
 }
 
 /** Returns why a queued job may not run now, or null. */

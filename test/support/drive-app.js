@@ -101,6 +101,14 @@ export async function uploadRecording (app, fields) {
   return recording
 }
 
+/** Queues a recording, and resolves with `{ recording, release }` while the server holds its first chunk. */
+export async function startHeldUpload (app, server, fields) {
+  const { heldRequest, release } = server.holdNextRequest('chunk')
+  const recording = enqueueRecording(app, fields)
+  await heldRequest
+  return { recording, release }
+}
+
 export const getRecordingRow = ({ context }, { id }) => context.recordings.getRecording(id)
 
 /** Returns the path of each file outside the trash, such as 'Voice Recordings > Work > Lecture.m4a'. */

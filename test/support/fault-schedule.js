@@ -3,7 +3,7 @@
 import fc from 'fast-check'
 import { drainQueue, KIB } from './drive-app.js'
 
-const byteCount = fc.integer({ min: 0, max: 700 * KIB })
+const byteCount = fc.integer({ min: 0, max: 600 * KIB })
 
 /** A step is a server fault, or one of the events 'expireTokens', 'expireSessions', 'goOffline' and 'killApp'. */
 const step = fc.oneof(
@@ -34,9 +34,17 @@ const serverOptions = fc.record({
   hasEmptyPages: fc.boolean()
 })
 
-/** Returns `count` schedules. Element n of `steps` applies to the nth request, and null leaves it alone. */
+// The percentage of each kind's first requests that get a step. Transfers get more, because lookups outnumber them.
+const STEP_PERCENT_BY_KIND = { token: 20, list: 15, get: 15, generateIds: 15, create: 35, initiate: 25, status: 25, chunk: 75, multipart: 45, download: 55 }
+
+function createStepList (percent, length) {
+  const optionalStep = fc.oneof({ arbitrary: fc.constant(null), weight: 100 - percent }, { arbitrary: step, weight: percent })
+  return fc.array(optionalStep, { minLength: length, maxLength: length })
+}
+
+/** Returns `count` schedules. `steps[kind][n]` applies to the nth request of that kind, and null leaves it alone. */
 export function createFaultSchedules ({ seed, count, stepCount }) {
-  const steps = fc.array(fc.oneof({ arbitrary: fc.constant(null), weight: 2 }, { arbitrary: step, weight: 1 }), { minLength: stepCount, maxLength: stepCount })
+  const steps = fc.record(Object.fromEntries(Object.entries(STEP_PERCENT_BY_KIND).map(([kind, percent]) => [kind, createStepList(percent, stepCount)])))
   const schedule = fc.record({ platform: fc.constantFrom('ios', 'android'), serverOptions, steps })
   return fc.sample(fc.noBias(schedule), { seed, numRuns: count })
 }
@@ -45,7 +53,7 @@ export function createFaultSchedules ({ seed, count, stepCount }) {
 export async function runFaultSchedule ({ fixture, app: initialApp, steps }) {
   const { server } = fixture
   const { network } = initialApp.device
-  const remainingSteps = [...steps]
+  const remainingSteps = structuredClone(steps)
   let app = initialApp
   let reportKill
 
@@ -58,8 +66,8 @@ export async function runFaultSchedule ({ fixture, app: initialApp, steps }) {
       reportKill()
     }
   }
-  server.setFaultInjector(() => {
-    const nextStep = remainingSteps.shift()
+  server.setFaultInjector(({ kind }) => {
+    const nextStep = remainingSteps[kind]?.shift()
     if (!nextStep?.event) return nextStep
     events[nextStep.event]()
   })
