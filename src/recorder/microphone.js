@@ -56,7 +56,7 @@ export function createMicrophone ({ audioSession, soundRecorder, diskSpace, sett
     })
 
     activeCapture = capture
-    segmentMonitor = startSegmentMonitor({ capture, clock, diskSpace, onUsage: handleUsage, onStall: handleStall })
+    segmentMonitor = startSegmentMonitor({ capture, soundRecorder, clock, diskSpace, onUsage: handleUsage, onStall: handleStall })
     confirmInput()
   }
 

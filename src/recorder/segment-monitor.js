@@ -6,19 +6,29 @@ import { createSingleFlight } from '#src/common/single-flight.js'
 import { getNextLimit } from './storage-rules.js'
 
 const CHECK_INTERVAL_MS = 2000
-const STALL_TIMEOUT_MS = 5000
+// Bounds the trust in a recorder that reports progress and writes nothing. Silence can take minutes to fill a write buffer.
+const WRITE_TIMEOUT_MS = 5 * 60_000
 
 /** `onUsage` receives `{ availableBytes, pendingBytes, format, limit }`. No callback is called after `stop`. */
-export function startSegmentMonitor ({ capture, clock, diskSpace, onUsage, onStall }) {
+export function startSegmentMonitor ({ capture, soundRecorder, clock, diskSpace, onUsage, onStall }) {
   let isStopped = false
   let lastCheckMs = -Infinity
   let lastGrowth = { sizeBytes: 0, timeMs: clock.getMonotonicMs() }
+  let lastAdvance = { capturedMs: 0, timeMs: lastGrowth.timeMs }
 
-  const checkGrowth = createSingleFlight(() => runBestEffort('Checking the segment size', async () => {
+  // A false stall loses the rest of an unattended recording, so a file that does not grow is not proof by itself.
+  function isStalled (timeMs) {
+    const lastProgressMs = Math.max(lastGrowth.timeMs, lastAdvance.timeMs)
+    return timeMs - lastProgressMs >= soundRecorder.stallTimeoutMs || timeMs - lastGrowth.timeMs >= WRITE_TIMEOUT_MS
+  }
+
+  const checkProgress = createSingleFlight(() => runBestEffort('Checking the segment size', async () => {
     const timeMs = clock.getMonotonicMs()
     const sizeBytes = await capture.measureSegment()
+    const capturedMs = soundRecorder.getCapturedMs()
     if (sizeBytes > lastGrowth.sizeBytes) lastGrowth = { sizeBytes, timeMs }
-    else if (!isStopped && timeMs - lastGrowth.timeMs >= STALL_TIMEOUT_MS) onStall()
+    if (capturedMs > lastAdvance.capturedMs) lastAdvance = { capturedMs, timeMs }
+    if (!isStopped && isStalled(timeMs)) onStall()
   }))
 
   const checkUsage = createSingleFlight(async () => {
@@ -41,7 +51,7 @@ export function startSegmentMonitor ({ capture, clock, diskSpace, onUsage, onSta
     const timeMs = clock.getMonotonicMs()
     if (isStopped || timeMs - lastCheckMs < CHECK_INTERVAL_MS) return
     lastCheckMs = timeMs
-    checkGrowth()
+    checkProgress()
     checkUsage()
     capture.writeProgress()
   }

@@ -14,6 +14,7 @@ export function createFakeMicrophone ({ clock }) {
   let headerOverrides = {}
   let captureRate = 1
   let isWritingGarbage = false
+  let isBuffering = false
   let nextFrameIndex = 0
 
   function startCapture ({ path, format: requestedFormat, isAdts, writeBytes }) {
@@ -28,9 +29,13 @@ export function createFakeMicrophone ({ clock }) {
 
     const encodeFrames = frameCount => createAdtsFrames({ ...format, frameCount, firstFrameIndex: nextFrameIndex })
 
-    function writeDueFrames () {
+    function updateCapturedMs () {
       capturedMs += (clock.getMonotonicMs() - lastWriteMs) * captureRate
       lastWriteMs = clock.getMonotonicMs()
+    }
+
+    function writeDueFrames () {
+      updateCapturedMs()
       const frameCount = countFrames(capturedMs, format.sampleRate) - encodedFrameCount
       if (frameCount === 0 || isDiskFull) return
       encodedFrameCount += frameCount
@@ -45,9 +50,10 @@ export function createFakeMicrophone ({ clock }) {
       nextFrameIndex += writtenFrameCount
     }
 
-    const timerId = clock.setInterval(writeDueFrames, WRITE_INTERVAL_MS)
+    const timerId = clock.setInterval(() => isBuffering ? updateCapturedMs() : writeDueFrames(), WRITE_INTERVAL_MS)
 
     return {
+      getCapturedMs: () => capturedMs,
       getLevelDb: () => typeof levelDb === 'function' ? levelDb(clock.getMonotonicMs() - startMs) : levelDb,
 
       stop () {
@@ -74,8 +80,10 @@ export function createFakeMicrophone ({ clock }) {
     overrideFormat (overrides = {}) { headerOverrides = overrides },
     /** The audio written per unit of elapsed time. At 0.5, 60 s on the timer yields 30 s of frames. */
     setCaptureRate (rate) { captureRate = rate },
-    /** While stalled, the file stops growing and the recorder's progress events continue. */
+    /** While stalled, no audio is captured and the recorder's progress events continue. */
     stall (isStalled = true) { captureRate = isStalled ? 0 : 1 },
+    /** While enabled, audio is captured and reaches the file only when the capture stops. */
+    bufferWrites (isEnabled = true) { isBuffering = isEnabled },
     /** While enabled, the file grows with bytes that are not ADTS. */
     writeGarbage (isEnabled = true) { isWritingGarbage = isEnabled },
 

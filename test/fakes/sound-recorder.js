@@ -6,7 +6,7 @@ const OUTPUT_FORMAT_AAC_ADTS = 6
  * The recorder half of react-native-nitro-sound.
  *
  * `engine.startCapture({ path, format, isAdts, writeBytes })` returns, or resolves with,
- * `{ getLevelDb, stop, abort }`. `writeBytes(bytes)` appends and returns the count that fit.
+ * `{ getLevelDb, getCapturedMs?, stop, abort }`. `writeBytes(bytes)` appends and returns the count that fit.
  */
 export function createFakeSoundRecorder ({ platform, clock, events, storage, engine, beforeWrite, getStartError, isSilenced }) {
   const isIos = platform === 'ios'
@@ -42,7 +42,9 @@ export function createFakeSoundRecorder ({ platform, clock, events, storage, eng
 
     function emitProgress () {
       if (recording === null) return listener?.({ isRecording: true, currentPosition: 0, currentMetering: 0, recordSecs: 0 })
-      const positionMs = recording.elapsedMs + getTimeMs() - recording.startMs
+      // iOS reports the audio that it has captured.
+      const capturedMs = isIos ? recording.capture?.getCapturedMs?.() : undefined
+      const positionMs = recording.elapsedMs + (capturedMs ?? getTimeMs() - recording.startMs)
       const levelDb = isSilenced() ? SILENCE_DB : recording.capture?.getLevelDb()
       listener?.({ isRecording: true, currentPosition: positionMs, currentMetering: recording.isMetering ? levelDb : 0, recordSecs: positionMs })
     }

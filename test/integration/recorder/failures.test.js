@@ -91,7 +91,7 @@ describe.each(PLATFORMS)('failures around the capture on %s', platform => {
     await app.recordFor(2000)
     jest.spyOn(app.context.nativeModules.audioSession, 'getAvailableBytes').mockReturnValue(new Promise(() => {}))
     app.device.microphone.stall()
-    await app.advance(8000)
+    await app.advance(12_000)
     expect(app.recorder.getState().problem.code).toBe('stall')
   })
 })

@@ -89,17 +89,17 @@ describe.each(PLATFORMS)('interruptions on %s', platform => {
     expect(app.recorder.getState().status).toBe('recording')
   })
 
-  test('a stall pauses within 8 s, notifies, and returns the timer to the end of the audio', async () => {
+  test('a stall pauses within 12 s, notifies, and returns the timer to the end of the audio', async () => {
     await app.recordFor(3000)
     app.device.microphone.stall()
-    await app.advance(8000)
+    await app.advance(12_000)
     expect(app.recorder.getState()).toMatchObject({ status: 'paused', positionMs: closeToMs(3000), problem: { code: 'stall' } })
     expect(app.listAlerts()).toHaveLength(1)
   })
 
   test('a recorder that never writes counts as stalled', async () => {
     app.device.microphone.stall()
-    await app.recordFor(6000)
+    await app.recordFor(10_000)
     expect(app.recorder.getState().problem.code).toBe('stall')
   })
 
@@ -127,6 +127,30 @@ test('iOS: a recorder that stops with no event at all is caught by the timer', a
   app.device.audio.startCall({ eventDelayMs: 3_600_000 })
   await app.advance(8000)
   expect(app.recorder.getState()).toMatchObject({ status: 'paused', problem: { code: 'stall' } })
+})
+
+test('iOS: a recorder that buffers a minute of audio keeps recording', async () => {
+  const app = await launchTestRecorder({ platform: 'ios' })
+  app.device.microphone.bufferWrites()
+  await app.recordFor(60_000)
+  expect(await app.stopRecording()).toMatchObject({ durationMs: closeToMs(60_000) })
+})
+
+test('iOS: a recorder that writes nothing for 5 minutes counts as stalled', async () => {
+  const app = await launchTestRecorder({ platform: 'ios' })
+  app.device.microphone.bufferWrites()
+  await app.recordFor(5 * 60_000)
+  expect(app.recorder.getState()).toMatchObject({ status: 'paused', problem: { code: 'stall' } })
+})
+
+test('Android: a gap of 7 s in the audio does not pause', async () => {
+  const app = await launchTestRecorder({ platform: 'android' })
+  await app.recordFor(2000)
+  app.device.microphone.stall()
+  await app.advance(7000)
+  app.device.microphone.stall(false)
+  await app.advance(5000)
+  expect(app.recorder.getState().status).toBe('recording')
 })
 
 test('Android: a stopRecorder that rejects still saves the audio', async () => {
