@@ -140,6 +140,10 @@ describe('build script', () => {
     expect(buildScript).toContain(expectedDeclaration)
   })
 
+  test('SQLite is compiled to keep its temporary files in memory', () => {
+    expect(readText('android/gradle.properties')).toMatch(/^nitroSqliteFlags=.*-DSQLITE_TEMP_STORE=2/m)
+  })
+
   test('each build type is signed with its own key', () => {
     const signingPairs = [...buildScript.split('buildTypes')[1].matchAll(/(debug|release) \{[^}]*signingConfigs\.(\w+)/g)]
 
