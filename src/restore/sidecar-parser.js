@@ -6,26 +6,15 @@ import { MERGE_DISTANCE_MS } from '#src/library/marker-rules.js'
 // `m:ss` with any number of minutes, or `h:mm:ss`, then the end of the line or whitespace.
 const TIME_PATTERN = /^(?:(\d{1,6})|(\d{1,4}):([0-5]\d)):([0-5]\d)(?=\s|$)/
 
-// The index of each code unit's high byte, by UTF-16 byte-order mark.
-const HIGH_BYTE_INDEX_BY_MARK = new Map([['\xfe\xff', 0], ['\xff\xfe', 1]])
-
-function decodeUtf16 (binary, highByteIndex) {
-  return binary.replace(/../gs, pair => String.fromCharCode(pair.charCodeAt(highByteIndex) << 8 | pair.charCodeAt(1 - highByteIndex)))
-}
+// Decoded in place of a line that is not UTF-8, so that the line counts as unreadable.
+const REPLACEMENT_CHARACTER = '\ufffd'
 
 function decodeLine (binaryLine) {
   try {
     return utf8.decode(binaryLine)
   } catch {
-    // Older editors save Latin-1, which is what a binary string already is.
-    return binaryLine
+    return REPLACEMENT_CHARACTER
   }
-}
-
-function decodeLines (binary) {
-  const highByteIndex = HIGH_BYTE_INDEX_BY_MARK.get(binary.slice(0, 2))
-  const lineBreak = /[\r\n]+/
-  return highByteIndex === undefined ? binary.split(lineBreak).map(decodeLine) : decodeUtf16(binary, highByteIndex).split(lineBreak)
 }
 
 function parseLine (line) {
@@ -42,7 +31,7 @@ function parseLine (line) {
  */
 export function parseSidecar (binary, durationMs) {
   // trim also removes a byte-order mark.
-  const lines = decodeLines(binary).map(line => line.trim()).filter(Boolean)
+  const lines = binary.split(/[\r\n]+/).map(line => decodeLine(line).trim()).filter(Boolean)
   const usedPositions = new Set()
   const markers = []
 
