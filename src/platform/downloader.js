@@ -4,7 +4,7 @@ import { NetworkError } from './http.js'
 
 const IDLE_TIMEOUT_MS = 30_000
 const PROGRESS_INTERVAL_MS = 250
-// Ends a download whose native promise never settles. iOS reports no progress for a 206 response.
+// Ends a download whose native promise never settles.
 const WATCHDOG_TIMEOUT_MS = 15 * 60_000
 
 /** Adapter for react-native-fs's downloadFile. Every download settles, and a failed one leaves no file. */

@@ -1,8 +1,7 @@
-// react-native-fs 2.20's downloadFile and stopDownload (Downloader.java, Downloader.m).
+// react-native-fs 2.20's downloadFile and stopDownload (Downloader.java, Downloader.m), with the project's patch.
 //
 // | Case                   | Android                               | iOS                                         |
 // | Status outside 2xx     | Resolves, writes no file, no `begin`  | Resolves, writes no file                    |
-// | `progress`             | Every 2xx status                      | Status 200 only, and only with `begin`      |
 // | Failure before a byte  | Rejects                               | Rejects                                     |
 // | Failure after a byte   | Rejects and leaves a partial file     | Calls `resumable`; the promise stays pending |
 // | stopDownload           | Fails the download at its next read   | Fails the download at once                  |
@@ -47,7 +46,7 @@ export function createFakeDownloader ({ platform, startRequest, writeFile }) {
       if (isStopRequested) return abortRequest()
       chunks.push(chunk)
       bytesWritten += chunk.length
-      if (isAndroid || (begin && statusCode === 200)) progress?.({ jobId, contentLength, bytesWritten })
+      progress?.({ jobId, contentLength, bytesWritten })
     }
 
     async function settle (error) {
