@@ -4,10 +4,8 @@ import { formatBytes } from '#src/common/format.js'
 import { UserError } from '#src/common/user-error.js'
 import { RANGE_BYTES } from '#src/drive/download.js'
 import { isLiveFile } from '#src/drive/files.js'
+import { LOW_SPACE_BYTES } from '#src/recorder/storage-rules.js'
 import { createRecordingImport } from './recording-import.js'
-
-// The level at which the recorder warns of low space. A restore must leave room to record.
-const RESERVED_BYTES = 100_000_000
 
 export function createDownloadHandler (dependencies) {
   const { driveClient, recordings, fileSystem, diskSpace, audioSession, paths } = dependencies
@@ -34,8 +32,9 @@ export function createDownloadHandler (dependencies) {
     return 0
   }
 
+  /** A restore must leave room to record. */
   async function assertFreeSpace (remainingBytes) {
-    const missingBytes = remainingBytes + Math.min(remainingBytes, RANGE_BYTES) + RESERVED_BYTES - await diskSpace.getAvailableBytes()
+    const missingBytes = remainingBytes + Math.min(remainingBytes, RANGE_BYTES) + LOW_SPACE_BYTES - await diskSpace.getAvailableBytes()
     if (remainingBytes > 0 && missingBytes > 0) throw new UserError('storageFull', `Not enough space on this phone. Free ${formatBytes(missingBytes)}.`)
   }
 
