@@ -1,6 +1,6 @@
 import { UserError } from '#src/common/user-error.js'
 import { createLibraryTables } from './migrations/001-library.js'
-import { createTransferTables } from './migrations/003-transfers.js'
+import { createTransferTables } from './migrations/002-transfers.js'
 
 // Append only. PRAGMA user_version counts the applied entries.
 const MIGRATIONS = [createLibraryTables, createTransferTables]
