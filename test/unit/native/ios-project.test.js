@@ -117,6 +117,12 @@ describe('Podfile', () => {
     expect(podfile).toContain("setup_permissions(['Microphone', 'Notifications'])")
   })
 
+  test('post_install calls every workaround that the Podfile defines', () => {
+    const [definitions, postInstall] = podfile.split('post_install do |installer|')
+
+    expect(findMatches(postInstall, /(\w+)\(installer\)/g)).toEqual(findMatches(definitions, /def (\w+)\(installer\)/g))
+  })
+
   test('the optimization workaround names the pod of nitro-sound', () => {
     const [podName] = findMatches(readText('node_modules/react-native-nitro-sound/NitroSound.podspec'), /s\.name\s*= "(\w+)"/g)
 
