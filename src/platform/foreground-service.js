@@ -5,7 +5,8 @@ import { ANDROID_NOTIFICATION_DEFAULTS, escapeHtml } from './notifications.js'
 // Owners in priority order, with their Android ServiceInfo.FOREGROUND_SERVICE_TYPE_* values.
 const SERVICE_TYPES = { recording: 128, playback: 2, transfer: 1 }
 
-// Values of react-native-notify-kit's AndroidImportance and AndroidVisibility.
+// Values of react-native-notify-kit's AndroidDefaults, AndroidImportance and AndroidVisibility.
+const DEFAULT_LIGHTS = 4
 const IMPORTANCE_DEFAULT = 3
 const VISIBILITY_PUBLIC = 1
 
@@ -21,6 +22,7 @@ export function createForegroundService ({ notifications: nativeNotifications, p
 
   const contentByOwner = new Map()
   const enqueue = createSerialQueue()
+  const taskResolvers = []
   let runningTypes = []
 
   function displayNotification ({ title, body, actions = [], chronometerEpochMs, progressPercent }, types) {
@@ -37,11 +39,19 @@ export function createForegroundService ({ notifications: nativeNotifications, p
         ongoing: true,
         autoCancel: false,
         onlyAlertOnce: true,
+        // Android 7 has no channels, and would otherwise play a sound into the microphone.
+        defaults: [DEFAULT_LIGHTS],
         actions: actions.map(action => ({ title: action.title, pressAction: { id: action.id } })),
         ...(chronometerEpochMs !== undefined && { timestamp: chronometerEpochMs, showChronometer: true }),
         ...(progressPercent !== undefined && { progress: { max: 100, current: progressPercent } })
       }
     })
+  }
+
+  /** notify-kit resets the service's state when a task ends, so this must precede the next start. */
+  function handleServiceStop () {
+    runningTypes = []
+    for (const resolveTask of taskResolvers.splice(0)) resolveTask()
   }
 
   async function updateService () {
@@ -50,7 +60,7 @@ export function createForegroundService ({ notifications: nativeNotifications, p
     const owners = Object.keys(SERVICE_TYPES).filter(owner => contentByOwner.has(owner))
     if (owners.length === 0) {
       if (runningTypes.length > 0) await nativeNotifications.stopForegroundService()
-      runningTypes = []
+      handleServiceStop()
       return
     }
 
@@ -64,11 +74,10 @@ export function createForegroundService ({ notifications: nativeNotifications, p
   // A failed notification must not fail the recording, playback or transfer that it describes.
   const scheduleUpdate = () => runBestEffort('Updating the foreground service', () => enqueue(updateService))
 
-  // The task keeps JavaScript timers running in the background. It never resolves, because notify-kit
-  // would then reset the service's state, even if the service has been started again meanwhile.
-  nativeNotifications.registerForegroundService(() => new Promise(() => {}))
+  // A pending task keeps JavaScript timers, and React Native's per-frame callback, running in the background.
+  nativeNotifications.registerForegroundService(() => new Promise(resolve => taskResolvers.push(resolve)))
   appState.onForeground(scheduleUpdate)
-  onServiceTimeout(() => { runningTypes = [] })
+  onServiceTimeout(handleServiceStop)
 
   return {
     /**

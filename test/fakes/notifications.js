@@ -12,6 +12,16 @@ export function createFakeNotifications ({ platform, app, microphonePermission }
   const violations = []
   let service = null
   let handlers = {}
+  const pendingTasks = new Set()
+
+  // When a task ends, notify-kit forgets the service, even one that a later start created.
+  async function runServiceTask (notification) {
+    const task = handlers.runService?.(notification)
+    pendingTasks.add(task)
+    await task
+    pendingTasks.delete(task)
+    service = null
+  }
 
   function startService (notification) {
     const types = notification.android.foregroundServiceTypes ?? []
@@ -23,7 +33,7 @@ export function createFakeNotifications ({ platform, app, microphonePermission }
     if (types.includes(SERVICE_TYPE_MICROPHONE) && !microphonePermission.isGranted()) {
       violations.push('The microphone service started without the microphone permission')
     }
-    if (service === null) handlers.runService?.(notification)
+    if (service === null) runServiceTask(notification)
     service = { types, notification }
   }
 
@@ -51,6 +61,8 @@ export function createFakeNotifications ({ platform, app, microphonePermission }
     getDisplayed,
     /** Returns `{ types, notification }`, or null if the service is not running. */
     getForegroundService: () => service,
+    /** The service's headless tasks that have not ended. */
+    getPendingTaskCount: () => pendingTasks.size,
     /** Descriptions of the calls that would have crashed the app on Android. */
     violations,
 
@@ -74,6 +86,7 @@ export function createFakeNotifications ({ platform, app, microphonePermission }
       appProcess.onKill(() => {
         handlers = {}
         service = null
+        pendingTasks.clear()
       })
 
       return {

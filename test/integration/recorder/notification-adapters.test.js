@@ -38,6 +38,21 @@ describe('foregroundService', () => {
     expect(getService()).toBeNull()
   })
 
+  test('its headless task ends when it stops', async () => {
+    await context.foregroundService.show('recording', CONTENT)
+    await context.foregroundService.hide('recording')
+    await device.clock.advance(0)
+    expect(device.notifications.getPendingTaskCount()).toBe(0)
+  })
+
+  test('the end of its task does not affect a start right after a stop', async () => {
+    await context.foregroundService.show('recording', CONTENT)
+    await context.foregroundService.hide('recording')
+    await context.foregroundService.show('transfer', CONTENT)
+    await device.clock.advance(0)
+    expect(getService().types).toEqual([DATA_SYNC])
+  })
+
   test('after Android stops it, an update in the background does not start it again', async () => {
     await context.foregroundService.show('transfer', CONTENT)
     device.app.setState('background')
