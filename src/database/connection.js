@@ -7,7 +7,7 @@ function createDatabase (connection) {
   let isInTransaction = false
 
   const execute = (sql, parameters = []) => connection.execute(sql, parameters)
-  const selectAll = (sql, parameters) => execute(sql, parameters).results
+  const selectAll = (sql, parameters) => execute(sql, parameters).rows._array
 
   function rollBack () {
     try {
