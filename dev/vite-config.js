@@ -8,6 +8,9 @@ const WORKLETS_PLUGIN = 'react-native-worklets/plugin'
 // These packages ship worklets that the app's bundler has to compile.
 const WORKLET_DEPENDENCIES = /node_modules\/(react-native-draggable-flatlist\/.*|react-native-gesture-handler\/.*\/Reanimated.*)\.js$/
 
+// Fast Refresh would run launch-app.jsx again in the same page, on top of the running app. Excluded, it reloads the page.
+const REFRESH_EXCLUSIONS = [/\/node_modules\//, /\/launch-app\.jsx$/]
+
 // `.web.js` selects the libraries' own web builds.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.jsx', '.json']
 const GLOBALS = { global: 'globalThis', __DEV__: 'true' }
@@ -34,7 +37,7 @@ const rollupWorklets = {
 export const viteConfig = {
   configFile: false,
   root: fileURLToPath(new URL('.', import.meta.url)),
-  plugins: [rollupWorklets, react({ babel: { plugins: [WORKLETS_PLUGIN] } })],
+  plugins: [rollupWorklets, react({ exclude: REFRESH_EXCLUSIONS, babel: { plugins: [WORKLETS_PLUGIN] } })],
   define: GLOBALS,
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
   optimizeDeps: { esbuildOptions: { resolveExtensions: EXTENSIONS, define: GLOBALS, plugins: [esbuildWorklets] } }
