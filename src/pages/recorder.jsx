@@ -59,7 +59,7 @@ export function RecorderPage () {
   useExitWhenIdle(status)
   useBackButton(useIsScreenFocused(), () => {
     if (status === 'saveFailed') navigate(-1)
-    else showSheet(<ConfirmSheet title='Stop and save?' message='The recording is still open.' closeLabel='Keep recording' confirmLabel='Stop and save' onConfirm={() => recorder.stop()} />)
+    else if (status !== 'saving') showSheet(<ConfirmSheet title='Stop and save?' message='The recording is still open.' closeLabel='Keep recording' confirmLabel='Stop and save' onConfirm={() => recorder.stop()} />)
   })
 
   return (

@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { isAbortError } from '#src/common/abort.js'
 import { reportError, useToast } from '#src/hooks/use-action.js'
-import { useCloseSheet } from '#src/hooks/use-sheet.js'
+import { useCloseSheet, useSheetPhase } from '#src/hooks/use-sheet.js'
 import { ProgressBar } from './segment-bar.jsx'
 import { Sheet } from './sheet.jsx'
 
 /** Runs `task({ onProgress, signal })` while it is shown. Closing the sheet aborts the task. */
 export function ProgressSheet ({ title, message, failureMessage, task }) {
   const closeSheet = useCloseSheet()
+  const isClosing = useSheetPhase() === 'closing'
   const showToast = useToast()
   const [fraction, setFraction] = useState(0)
 
@@ -21,10 +22,11 @@ export function ProgressSheet ({ title, message, failureMessage, task }) {
   })
 
   useEffect(() => {
+    if (isClosing) return
     const controller = new AbortController()
     runTask(controller.signal)
     return () => controller.abort()
-  }, [])
+  }, [isClosing])
 
   return (
     <Sheet title={title} message={message} isDismissible={false}>

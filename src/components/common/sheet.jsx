@@ -1,12 +1,23 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useServices } from '#src/hooks/use-services.js'
-import { useCloseSheet } from '#src/hooks/use-sheet.js'
+import { useLocation } from 'react-router-native'
+import { useAccessibilityFocus } from '#src/hooks/use-accessibility-focus.js'
+import { useCloseSheet, useSheetPhase } from '#src/hooks/use-sheet.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { spacing } from '#src/styles/spacing.js'
 import { Button, ButtonRow, growStyle } from './button.jsx'
 import { Text } from './text.jsx'
+
+function useNavigationListener (listener) {
+  const { key } = useLocation()
+  const initialKey = useRef(key)
+  const handleNavigation = useEffectEvent(listener)
+
+  useEffect(() => {
+    if (key !== initialKey.current) handleNavigation()
+  }, [key])
+}
 
 /**
  * The frame of a bottom sheet, for an element passed to showSheet. `actions` holds the props of the
@@ -14,15 +25,20 @@ import { Text } from './text.jsx'
  */
 export function Sheet ({ title, message, actions = [], closeLabel = 'Cancel', isDismissible = true, hasTextField = false, children }) {
   const { colors } = useTheme()
-  const { systemUi } = useServices()
   const insets = useSafeAreaInsets()
   const closeSheet = useCloseSheet()
-  const titleRef = useRef(null)
+  const phase = useSheetPhase()
+  // A text field takes the focus by itself.
+  const titleRef = useAccessibilityFocus(phase === 'open' && !hasTextField)
 
   useEffect(() => {
-    // A text field takes the focus by itself.
-    if (!hasTextField) systemUi.moveAccessibilityFocus(titleRef.current)
-  }, [systemUi, hasTextField])
+    if (!hasTextField) Keyboard.dismiss()
+  }, [hasTextField])
+
+  // The shortcut or an automatic stop can navigate under a sheet. Only one with unsaved text stays open.
+  useNavigationListener(() => {
+    if (isDismissible || !hasTextField) closeSheet()
+  })
 
   return (
     <>
@@ -31,6 +47,8 @@ export function Sheet ({ title, message, actions = [], closeLabel = 'Cancel', is
         role='dialog'
         aria-label={title}
         aria-modal
+        // Keeps the children inside this native view, so that the escape gesture reaches it.
+        collapsable={false}
         onAccessibilityEscape={closeSheet}
         style={[styles.sheet, { backgroundColor: colors.overlay, borderColor: colors.border, paddingBottom: insets.bottom + spacing.md }]}
       >

@@ -2,12 +2,18 @@ import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 import { IconButton } from '#src/components/common/button.jsx'
 import { Text } from '#src/components/common/text.jsx'
+import { useAccessibilityFocus } from '#src/hooks/use-accessibility-focus.js'
+import { useHasScreenEntered, useIsScreenFocused } from '#src/hooks/use-screen-focus.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { spacing } from '#src/styles/spacing.js'
 
+/** Takes a screen reader's focus when its screen comes to the top, as in a native navigation bar. */
 export function BackButton () {
   const navigate = useNavigate()
-  return <IconButton label='Back' icon='chevron-left' size={28} onPress={() => navigate(-1)} />
+  const isFocused = useIsScreenFocused()
+  const hasEntered = useHasScreenEntered()
+  const buttonRef = useAccessibilityFocus(isFocused && hasEntered)
+  return <IconButton ref={buttonRef} label='Back' icon='chevron-left' size={28} onPress={() => navigate(-1)} />
 }
 
 /** `content` replaces the title, and `children` are the trailing actions. */

@@ -1,69 +1,83 @@
 // Shows one bottom sheet, and the toast, above the screens. The sheet is not a Modal: a Modal covers
 // toasts, and on iOS one that is closing blocks the share sheet and the sign-in browser.
 
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { useLocation } from 'react-router-native'
 import { useBackButton } from '#src/hooks/use-back-button.js'
-import { CloseSheetContext, ShowSheetContext } from '#src/hooks/use-sheet.js'
+import { CloseSheetContext, SheetPhaseContext, ShowSheetContext } from '#src/hooks/use-sheet.js'
 import { useTheme } from '#src/hooks/use-theme.js'
-import { SLIDE_DURATION_MS } from '#src/styles/spacing.js'
+import { SLIDE_TIMING } from '#src/styles/motion.js'
 import { ToastHost } from './toast-host.jsx'
+import { TouchBlocker } from './touch-blocker.jsx'
 
-const TIMING = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }
-
-function SheetOverlay ({ isOpen, onClosed, children }) {
+function Scrim ({ isVisible }) {
   const { colors } = useTheme()
+  const opacity = useSharedValue(0)
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }))
+
+  useEffect(() => { opacity.value = withTiming(isVisible ? 1 : 0, SLIDE_TIMING) }, [opacity, isVisible])
+
+  return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]} />
+}
+
+function SheetSlide ({ sheetKey, isVisible, onSlideEnd, children }) {
   const { height } = useWindowDimensions()
-  const visibility = useSharedValue(0)
+  // 0 is on screen and 1 is off screen.
+  const offset = useSharedValue(1)
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value * height * 0.6 }] }))
 
-  const animateVisibility = useEffectEvent(target => {
-    if (target === 0) Keyboard.dismiss()
-    visibility.value = withTiming(target, TIMING, isFinished => {
-      if (isFinished && target === 0) scheduleOnRN(onClosed)
-    })
-  })
-  useEffect(() => animateVisibility(isOpen ? 1 : 0), [isOpen])
+  useEffect(() => {
+    if (!isVisible) Keyboard.dismiss()
+    offset.value = withTiming(isVisible ? 0 : 1, SLIDE_TIMING, () => scheduleOnRN(onSlideEnd, sheetKey, isVisible))
+  }, [offset, sheetKey, isVisible, onSlideEnd])
 
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: visibility.value }))
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - visibility.value) * height * 0.6 }] }))
+  return <Animated.View aria-hidden={!isVisible} style={[styles.fill, slideStyle]}>{children}</Animated.View>
+}
 
-  return (
-    <View aria-hidden={!isOpen} style={[styles.overlay, !isOpen && styles.inert]}>
-      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]} />
-      <KeyboardAvoidingView behavior='padding' style={styles.fill}>
-        <Animated.View style={[styles.fill, slideStyle]}>{children}</Animated.View>
-      </KeyboardAvoidingView>
-    </View>
-  )
+function BackButtonHandler ({ onPress }) {
+  useBackButton(true, onPress)
+  return null
 }
 
 export function SheetHost ({ children }) {
   const [sheet, setSheet] = useState(null)
   const nextKey = useRef(0)
   const { key: locationKey } = useLocation()
-  const isOpen = sheet?.isOpen ?? false
+  const isVisible = sheet !== null && sheet.phase !== 'closing'
   const sheetKey = sheet?.key
 
-  const showSheet = useCallback(element => setSheet({ element, key: nextKey.current++, isOpen: true }), [])
-  const closeSheet = useCallback(() => setSheet(current => current?.key === sheetKey ? current && { ...current, isOpen: false } : current), [sheetKey])
-  const removeClosedSheet = useCallback(() => setSheet(current => current?.isOpen ? current : null), [])
-
-  useBackButton(isOpen, closeSheet)
-  // A sheet belongs to the screen that opened it.
-  useEffect(() => setSheet(current => current && { ...current, isOpen: false }), [locationKey])
+  const showSheet = useCallback(element => setSheet({ element, key: nextKey.current++, phase: 'opening' }), [])
+  const closeSheet = useCallback(() => setSheet(current => current && current.key === sheetKey ? { ...current, phase: 'closing' } : current), [sheetKey])
+  const endSlide = useCallback((key, hasOpened) => setSheet(current => {
+    if (current?.key !== key) return current
+    if (!hasOpened) return null
+    return current.phase === 'opening' ? { ...current, phase: 'open' } : current
+  }), [])
 
   return (
     <ShowSheetContext value={showSheet}>
-      <View aria-hidden={isOpen} style={styles.fill}>{children}</View>
-      {sheet && (
-        <SheetOverlay isOpen={isOpen} onClosed={removeClosedSheet}>
-          <CloseSheetContext key={sheetKey} value={closeSheet}>{sheet.element}</CloseSheetContext>
-        </SheetOverlay>
-      )}
-      <ToastHost isAtTop={isOpen} />
+      {/* Without collapsable, each change of aria-hidden would detach and reattach every screen. */}
+      <View aria-hidden={isVisible} collapsable={false} style={styles.fill}>{children}</View>
+      {/* Always mounted, because it does not detect a keyboard that was shown before its mount. */}
+      <KeyboardAvoidingView behavior='padding' style={[styles.overlay, !sheet && styles.inert]}>
+        {sheet && (
+          <>
+            <Scrim isVisible={isVisible} />
+            <SheetSlide key={sheetKey} sheetKey={sheetKey} isVisible={isVisible} onSlideEnd={endSlide}>
+              <SheetPhaseContext value={sheet.phase}>
+                <CloseSheetContext value={closeSheet}>{sheet.element}</CloseSheetContext>
+              </SheetPhaseContext>
+            </SheetSlide>
+            {sheet.phase !== 'open' && <TouchBlocker />}
+          </>
+        )}
+      </KeyboardAvoidingView>
+      {/* The key registers it again after a navigation, so that it stays ahead of the new screen's handler. */}
+      {isVisible && <BackButtonHandler key={locationKey} onPress={closeSheet} />}
+      <ToastHost isAtTop={isVisible} />
     </ShowSheetContext>
   )
 }

@@ -6,8 +6,9 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import { useLocation, useNavigate, useNavigationType, useRoutes } from 'react-router-native'
 import { useBackButton } from '#src/hooks/use-back-button.js'
 import { useServices } from '#src/hooks/use-services.js'
-import { createScreenStack, updateScreenStack } from './screen-stack.js'
+import { createScreenStack, endScreenSlide, updateScreenStack } from './screen-stack.js'
 import { StackScreen } from './stack-screen.jsx'
+import { TouchBlocker } from './touch-blocker.jsx'
 
 const RouteElement = memo(function RouteElement ({ routes, location }) {
   return useRoutes(routes, location)
@@ -19,12 +20,12 @@ export function StackNavigator ({ routes, modalPaths }) {
   const navigationType = useNavigationType()
   const navigate = useNavigate()
   const [stack, setStack] = useState(() => createScreenStack(location))
-  const { locations, leavingLocation, pushedKey } = stack
+  const { locations, leavingLocation, enteringKey } = stack
 
   if (locations.at(-1).key !== location.key) setStack(updateScreenStack(stack, location, navigationType))
 
   const goBack = useCallback(() => navigate(-1), [navigate])
-  const removeLeavingScreen = useCallback(() => setStack(current => ({ ...current, leavingLocation: null })), [])
+  const endSlide = useCallback((locationKey, hasLeft) => setStack(current => endScreenSlide(current, locationKey, hasLeft)), [])
   const canGoBack = locations.length > 1
   const isModal = ({ pathname }) => modalPaths.includes(pathname)
 
@@ -39,18 +40,20 @@ export function StackNavigator ({ routes, modalPaths }) {
         return (
           <StackScreen
             key={screenLocation.key}
+            locationKey={screenLocation.key}
             isFocused={isFocused}
-            isPushed={screenLocation.key === pushedKey}
+            isEntering={screenLocation.key === enteringKey}
             isLeaving={screenLocation === leavingLocation}
             isModal={isModal(screenLocation)}
             canSwipeBack={platformName === 'ios' && isFocused && canGoBack && !isModal(screenLocation)}
             onSwipeBack={goBack}
-            onLeft={removeLeavingScreen}
+            onSlideEnd={endSlide}
           >
             <RouteElement routes={routes} location={screenLocation} />
           </StackScreen>
         )
       })}
+      {(enteringKey !== null || leavingLocation !== null) && <TouchBlocker />}
     </View>
   )
 }

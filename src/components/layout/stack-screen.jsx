@@ -1,31 +1,25 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { ScreenEnteredContext, ScreenFocusContext } from '#src/hooks/use-screen-focus.js'
 import { useTheme } from '#src/hooks/use-theme.js'
-import { SLIDE_DURATION_MS } from '#src/styles/spacing.js'
+import { SLIDE_TIMING } from '#src/styles/motion.js'
 
 const EDGE_WIDTH = 20
 const SWIPE_PROJECTION_SECONDS = 0.2
-const TIMING = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }
 
 /** One screen of the stack. It slides from the right, or from the bottom if it `isModal`. */
-export function StackScreen ({ isFocused, isPushed, isLeaving, isModal, canSwipeBack, onSwipeBack, onLeft, children }) {
+export function StackScreen ({ locationKey, isFocused, isEntering, isLeaving, isModal, canSwipeBack, onSwipeBack, onSlideEnd, children }) {
   const { colors } = useTheme()
   const { width, height } = useWindowDimensions()
-  const [hasEntered, setHasEntered] = useState(!isPushed)
   // 0 is on screen and 1 is off screen.
-  const offset = useSharedValue(isPushed ? 1 : 0)
+  const offset = useSharedValue(isEntering ? 1 : 0)
 
-  const animateOffset = useEffectEvent(target => {
-    offset.value = withTiming(target, TIMING, isFinished => {
-      if (target === 0) scheduleOnRN(setHasEntered, true)
-      else if (isFinished) scheduleOnRN(onLeft)
-    })
-  })
-  useEffect(() => animateOffset(isLeaving ? 1 : 0), [isLeaving])
+  useEffect(() => {
+    offset.value = withTiming(isLeaving ? 1 : 0, SLIDE_TIMING, () => scheduleOnRN(onSlideEnd, locationKey, isLeaving))
+  }, [offset, locationKey, isLeaving, onSlideEnd])
 
   const edgeSwipe = Gesture.Pan()
     .enabled(canSwipeBack)
@@ -37,7 +31,7 @@ export function StackScreen ({ isFocused, isPushed, isLeaving, isModal, canSwipe
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       if (isCompleted && translationX + velocityX * SWIPE_PROJECTION_SECONDS > width / 2) scheduleOnRN(onSwipeBack)
-      else offset.value = withTiming(0, { duration: SLIDE_DURATION_MS })
+      else offset.value = withTiming(0, SLIDE_TIMING)
     })
 
   const animatedStyle = useAnimatedStyle(() => ({
@@ -48,7 +42,7 @@ export function StackScreen ({ isFocused, isPushed, isLeaving, isModal, canSwipe
     <GestureDetector gesture={edgeSwipe} touchAction='pan-y'>
       <Animated.View aria-hidden={!isFocused} style={[styles.screen, { backgroundColor: colors.background, pointerEvents: isFocused ? 'auto' : 'none' }, animatedStyle]}>
         <ScreenFocusContext value={isFocused}>
-          <ScreenEnteredContext value={hasEntered}>{children}</ScreenEnteredContext>
+          <ScreenEnteredContext value={!isEntering}>{children}</ScreenEnteredContext>
         </ScreenFocusContext>
       </Animated.View>
     </GestureDetector>

@@ -9,7 +9,8 @@ import { useAnnouncement } from '#src/hooks/use-announcement.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { toastDismissed } from '#src/store/toast.js'
-import { FADE_DURATION_MS, spacing } from '#src/styles/spacing.js'
+import { FADE_TIMING } from '#src/styles/motion.js'
+import { spacing } from '#src/styles/spacing.js'
 
 const BASE_DURATION_MS = 2500
 const DURATION_PER_CHARACTER_MS = 50
@@ -28,7 +29,7 @@ function Toast ({ message, tone, isAtTop }) {
   useAnnouncement(message)
 
   useEffect(() => {
-    opacity.value = withTiming(1, { duration: FADE_DURATION_MS })
+    opacity.value = withTiming(1, FADE_TIMING)
     // A toast that is raised in the background stays until the app is active.
     const timerId = clock.setInterval(() => {
       if (appState.isActive()) dispatch(toastDismissed())
