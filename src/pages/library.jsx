@@ -12,15 +12,11 @@ import { useIsScreenFocused } from '#src/hooks/use-screen-focus.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { loadFirstPage } from '#src/store/library.js'
 
-// A different query gets a new list, which starts at the top.
-const selectQueryKey = ({ library: { filter, searchText } }) => JSON.stringify([filter, searchText])
-
 export function LibraryPage () {
   const { readiness } = useServices()
   const dispatch = useDispatch()
   const isFocused = useIsScreenFocused()
   const hasRows = useSelector(state => state.library.rows.length > 0)
-  const queryKey = useSelector(selectQueryKey)
 
   useEffect(() => { dispatch(loadFirstPage()) }, [dispatch])
   useEffect(() => {
@@ -32,7 +28,7 @@ export function LibraryPage () {
       <LibraryHeader />
       <FilterChips />
       {hasRows
-        ? <RecordingList key={queryKey} />
+        ? <RecordingList />
         : <PageScrollView><LibraryBanners /><LibraryPlaceholder /></PageScrollView>}
       <MiniPlayer />
     </Page>

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '#src/hooks/use-announcement.js'
-import { useIsScreenFocused } from '#src/hooks/use-screen-focus.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { spacing } from '#src/styles/spacing.js'
 import { Button, ButtonRow, IconButton } from './button.jsx'
@@ -17,8 +16,7 @@ const TONE_COLORS = {
 export function Banner ({ message, tone = 'warning', actions = [], onDismiss, children, style }) {
   const { colors } = useTheme()
   const { text, border } = TONE_COLORS[tone]
-  const isFocused = useIsScreenFocused()
-  useAnnouncement(isFocused ? message : null)
+  useAnnouncement(message)
 
   return (
     <View style={[styles.banner, { borderColor: colors[border] }, style]}>

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react'
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 import { List } from '#src/components/common/list.jsx'
@@ -16,16 +16,25 @@ export function RecordingList () {
   const dispatch = useDispatch()
   const navigate = useNavigate()
   const rows = useSelector(state => state.library.rows)
+  const filter = useSelector(state => state.library.filter)
+  const searchText = useSelector(state => state.library.searchText)
   const todayEpochMs = useTodayEpochMs()
   const actions = useRecordingActions()
   const items = useMemo(() => createListItems(rows, todayEpochMs), [rows, todayEpochMs])
   const openSwipeable = useRef(null)
+  const listRef = useRef(null)
 
   /** Keeps at most one row swiped open. */
   const replaceOpenSwipeable = useCallback(swipeableRef => {
     if (openSwipeable.current !== swipeableRef) openSwipeable.current?.current?.close()
     openSwipeable.current = swipeableRef
   }, [])
+
+  // A different query starts at the top.
+  useLayoutEffect(() => {
+    replaceOpenSwipeable(null)
+    listRef.current.scrollToTop({ animated: false })
+  }, [filter, searchText, replaceOpenSwipeable])
 
   const openPlayer = useCallback((recordingId, positionMs) => {
     replaceOpenSwipeable(null)
@@ -40,6 +49,7 @@ export function RecordingList () {
 
   return (
     <List
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={LibraryBanners}

@@ -19,7 +19,7 @@ export function UploadButton ({ recording, style }) {
   const badge = useUploadBadge(recording)
   const showSheet = useShowSheet()
   const job = useSelector(state => state.transfers.jobs.find(({ recordingId }) => recordingId === recording.id))
-  useAnnouncement(getUploadBadge(recording)?.label)
+  useAnnouncement(getUploadBadge(recording)?.label, { skipInitial: true })
 
   const updateMarkers = () => runAction(() => uploads.updateMarkers(recording.id))
   const confirmOverwrite = () => showSheet(<OverwriteMarkersSheet recordingId={recording.id} />)
