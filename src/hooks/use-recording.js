@@ -1,6 +1,7 @@
 // Hooks that read one recording from the database and read it again after each change.
 
 import { useEffect, useMemo, useReducer, useState } from 'react'
+import { useSelector } from 'react-redux'
 import { useServiceEvent, useServices } from './use-services.js'
 
 function useRevision () {
@@ -15,8 +16,11 @@ export function useRecording (recordingId) {
     if (!recordingIds || recordingIds.includes(recordingId)) incrementRevision()
   })
 
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- revision invalidates the query
-  const recording = useMemo(() => recordings.getRecording(recordingId), [recordings, recordingId, revision])
+  // The player stores its position when it closes a recording, and emits no event for that.
+  const isOpenInPlayer = useSelector(state => state.player.recordingId === recordingId)
+
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- revision and isOpenInPlayer invalidate the query
+  const recording = useMemo(() => recordings.getRecording(recordingId), [recordings, recordingId, revision, isOpenInPlayer])
   return recording?.status === 'ready' ? recording : null
 }
 

@@ -18,6 +18,7 @@ import { useMarkers, useRecording } from '#src/hooks/use-recording.js'
 import { useIsScreenFocused } from '#src/hooks/use-screen-focus.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { useShowSheet } from '#src/hooks/use-sheet.js'
+import { selectPlayerState } from '#src/store/selectors.js'
 import { spacing } from '#src/styles/spacing.js'
 
 const MIN_ACTION_WIDTH = 130
@@ -44,7 +45,7 @@ function PlayerContent ({ recording }) {
   const showSheet = useShowSheet()
   const addMarker = useAddMarker(player)
   const markers = useMarkers(recording.id)
-  const isFileMissing = useSelector(state => state.player.recordingId === recording.id && state.player.status === 'missing')
+  const isFileMissing = useSelector(state => selectPlayerState(state, recording.id)?.status === 'missing')
   // Equal widths keep Add marker in place when the Drive button's label changes. Large text stacks them.
   const actionStyle = { flexGrow: 1, flexBasis: MIN_ACTION_WIDTH * useWindowDimensions().fontScale }
   useOpenRecording(recording.id)
@@ -62,7 +63,7 @@ function PlayerContent ({ recording }) {
               message={`This recording’s audio is no longer on this phone.${recording.uploadedName === null ? '' : ' Delete it here, then restore it from Drive in Settings.'}`}
               action={{ label: 'Delete', variant: 'destructive', onPress: () => showSheet(<DeleteSheet items={[recording]} />) }}
             />
-          : <><PlayerPanel recording={recording} markers={markers} /><PlayerMarkers markers={markers} /></>}
+          : <><PlayerPanel recording={recording} markers={markers} /><PlayerMarkers recording={recording} markers={markers} /></>}
       </PageScrollView>
       {!isFileMissing && (
         <ButtonRow style={styles.actions}>

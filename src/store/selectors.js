@@ -8,3 +8,10 @@ export const selectRecordingCount = state => selectCategories(state).reduce((sum
 export function selectTransferPercent ({ transfers: { progress } }, recordingId) {
   return progress?.recordingId === recordingId && progress.totalBytes > 0 ? Math.floor(100 * progress.bytesTransferred / progress.totalBytes) : null
 }
+
+/** The player's state, or null while it holds another recording: before `open` resolves, and under another Player. */
+export const selectPlayerState = ({ player }, recordingId) => player.recordingId === recordingId ? player : null
+
+export function selectPositionMs (state, { id, playbackPositionMs, durationMs }) {
+  return Math.min(selectPlayerState(state, id)?.positionMs ?? playbackPositionMs, durationMs)
+}

@@ -52,6 +52,6 @@ export async function saveText (fieldLabel, text) {
 }
 
 /** The Player's position and duration, such as `00:04 of 00:10`. */
-export const getPlaybackText = () => getControl('Playback position', 'slider').props['aria-valuetext']
+export const getPlaybackText = () => getControl('Playback position', 'adjustable').props['aria-valuetext']
 
 export const selectRows = sql => currentDevice.database.executeSql(sql)

@@ -1,4 +1,4 @@
-import { memo, useId } from 'react'
+import { memo, useId, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, Pattern, RadialGradient, Rect, Stop } from 'react-native-svg'
 import { ThemeContext } from '#src/hooks/use-theme.js'
@@ -8,8 +8,11 @@ const { colors } = displayTheme
 
 const PanelBackground = memo(function PanelBackground () {
   const id = useId()
+  // A native Rect caches its path, so one with a percent size does not follow a panel that grows.
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 })
+
   return (
-    <View aria-hidden style={styles.background}>
+    <View aria-hidden style={styles.background} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <Svg width='100%' height='100%'>
         <Defs>
           <RadialGradient id={`gradient${id}`} cx='50%' cy='38%' r='80%'>
@@ -21,8 +24,8 @@ const PanelBackground = memo(function PanelBackground () {
             <Rect width={48} height={1} fill={colors.scanline} />
           </Pattern>
         </Defs>
-        <Rect width='100%' height='100%' fill={`url(#gradient${id})`} />
-        <Rect width='100%' height='100%' fill={`url(#scanlines${id})`} />
+        <Rect width={width} height={height} fill={`url(#gradient${id})`} />
+        <Rect width={width} height={height} fill={`url(#scanlines${id})`} />
       </Svg>
     </View>
   )

@@ -7,7 +7,8 @@ export function Adjustable ({ label, valueMs, durationMs, text, onStep, ...props
   return (
     <View
       accessible
-      role='slider'
+      // React Native does not map role='slider' to the iOS adjustable trait.
+      accessibilityRole='adjustable'
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationMs / 1000)}

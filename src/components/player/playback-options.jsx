@@ -8,6 +8,7 @@ import { useAction } from '#src/hooks/use-action.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { PLAYBACK_SPEEDS } from '#src/player/player.js'
+import { selectPlayerState } from '#src/store/selectors.js'
 import { SaveClipSheet } from './task-sheets.jsx'
 
 function ToggleButton ({ isOn, ...props }) {
@@ -24,7 +25,7 @@ export function PlaybackOptions ({ recordingId }) {
   const runAction = useAction()
   const showSheet = useShowSheet()
   const speed = useSelector(state => state.player.speed)
-  const loop = useSelector(state => state.player.loop)
+  const loop = useSelector(state => selectPlayerState(state, recordingId)?.loop ?? null)
   const isSkippingSilence = useSelector(state => state.player.isSkippingSilence)
 
   const speedOptions = PLAYBACK_SPEEDS.map(value => ({ label: `${value}×`, isChecked: value === speed, onPress: () => player.setSpeed(value) }))

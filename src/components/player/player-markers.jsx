@@ -11,6 +11,7 @@ import { useMarkers } from '#src/hooks/use-recording.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { findCurrentMarkerIndex } from '#src/player/marker-navigation.js'
+import { selectPositionMs } from '#src/store/selectors.js'
 
 const NUDGE_MS = 1000
 
@@ -22,7 +23,7 @@ function MarkerSheet ({ marker: initialMarker }) {
   // The sheet stays open during nudges, so it follows the stored position.
   const marker = useMarkers(initialMarker.recordingId).find(({ id }) => id === initialMarker.id) ?? initialMarker
   const title = `Marker at ${formatDuration(marker.positionMs)}`
-  useAnnouncement(title)
+  useAnnouncement(title, { skipInitial: true })
 
   function moveToPlayhead () {
     const { isMerged } = markers.moveMarker(marker.id, player.getPositionMs())
@@ -45,11 +46,11 @@ function MarkerSheet ({ marker: initialMarker }) {
   )
 }
 
-export function PlayerMarkers ({ markers }) {
+export function PlayerMarkers ({ recording, markers }) {
   const { player } = useServices()
   const runAction = useAction()
   const showSheet = useShowSheet()
-  const currentIndex = useSelector(state => findCurrentMarkerIndex(markers, state.player.positionMs))
+  const currentIndex = useSelector(state => findCurrentMarkerIndex(markers, selectPositionMs(state, recording)))
   const seekToMarker = useCallback(marker => runAction(() => player.seekToMarker(marker.positionMs)), [player, runAction])
   const editAction = useMemo(() => ({ label: 'Edit', icon: 'dots-horizontal', onPress: marker => showSheet(<MarkerSheet marker={marker} />) }), [showSheet])
 

@@ -12,6 +12,7 @@ import { FLAG_HEIGHT, MarkerFlags } from '#src/components/waveform/marker-flags.
 import { Playhead, PLAYHEAD_HANDLE_SIZE } from '#src/components/waveform/playhead.jsx'
 import { useAction } from '#src/hooks/use-action.js'
 import { useServices } from '#src/hooks/use-services.js'
+import { selectPlayerState, selectPositionMs } from '#src/store/selectors.js'
 import { spacing } from '#src/styles/spacing.js'
 import { Adjustable } from './adjustable.jsx'
 import { LoopOverlay } from './loop-overlay.jsx'
@@ -26,13 +27,14 @@ const BARS_HEIGHT = HEIGHT - BARS_TOP - PLAYHEAD_HANDLE_SIZE
 // The page margin and the panel padding, on both sides.
 const HORIZONTAL_INSET = 2 * (spacing.base + spacing.md)
 
-export function Scrubber ({ recording: { durationMs, overview }, markers, spanMs }) {
+export function Scrubber ({ recording, markers, spanMs }) {
+  const { durationMs, overview } = recording
   const { player } = useServices()
   const runAction = useAction()
   const width = useWindowDimensions().width - HORIZONTAL_INSET
-  const playerPositionMs = useSelector(state => Math.min(state.player.positionMs, durationMs))
-  const levels = useSelector(state => state.player.levels)
-  const loop = useSelector(state => state.player.loop)
+  const playerPositionMs = useSelector(state => selectPositionMs(state, recording))
+  const levels = useSelector(state => selectPlayerState(state, recording.id)?.levels)
+  const loop = useSelector(state => selectPlayerState(state, recording.id)?.loop)
   const [dragPositionMs, setDragPositionMs] = useState(null)
   const [isDraggingLoop, setIsDraggingLoop] = useState(false)
   const [previousStartMs, setPreviousStartMs] = useState(0)
@@ -90,7 +92,7 @@ export function Scrubber ({ recording: { durationMs, overview }, markers, spanMs
             <SliderOverlay
               value={fraction}
               onSlidingStart={() => setDragPositionMs(positionMs)}
-              onValueChange={value => setDragPositionMs(current => current === null ? null : getPositionMs(value))}
+              onValueChange={value => setDragPositionMs(getPositionMs(value))}
               onSlidingComplete={finishDrag}
             />
           </View>
