@@ -13,10 +13,12 @@ import { useServices } from '#src/hooks/use-services.js'
 import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { LAST_CATEGORY_MESSAGE } from '#src/library/categories.js'
 import { selectCategories } from '#src/store/selectors.js'
-import { spacing } from '#src/styles/spacing.js'
+import { MIN_TOUCH_SIZE, spacing } from '#src/styles/spacing.js'
 
 // Without an activation distance, the drag gesture takes every touch from scrolling and from the edge swipe.
 const ACTIVATION_DISTANCE = 8
+// Limits the gesture to the handles. The list keeps the translation of a swipe elsewhere, and applies it to the next drag.
+const DRAG_AREA = { left: -spacing.xs, width: MIN_TOUCH_SIZE }
 
 export function CategoriesPage () {
   const services = useServices()
@@ -35,6 +37,7 @@ export function CategoriesPage () {
         keyExtractor={category => category.id}
         containerStyle={styles.list}
         activationDistance={ACTIVATION_DISTANCE}
+        dragHitSlop={DRAG_AREA}
         onDragBegin={() => services.systemUi.triggerHaptic()}
         onDragEnd={({ data }) => runAction(() => saveOrder(data))}
         renderItem={({ item, drag, isActive }) => <CategoryRow category={item} categories={categories} isDragging={isActive} onDragStart={drag} onReorder={saveOrder} />}

@@ -30,6 +30,42 @@ test('dragging a handle reorders the categories', async () => {
   expect(await phone.executeSql('SELECT name FROM categories ORDER BY sort_order')).toEqual([{ name: 'Music' }, { name: 'Memo' }, { name: 'Work' }])
 })
 
+test('a swipe over the categories does not offset the next drag', async () => {
+  const phone = await launchPhone()
+  await phone.tapControl('Categories')
+  await phone.dragControl(phone.page.getByText('Default'), { y: 125 })
+  await phone.dragControl(phone.getControl('Reorder Work'), { holdMs: 400 })
+  await phone.getControl('Edit Work').tap({ trial: true })
+  const boxes = await Promise.all(['Work', 'Music'].map(name => phone.getControl(`Edit ${name}`).boundingBox()))
+  expect(boxes[0].y).toBeLessThan(boxes[1].y)
+})
+
+test('a double tap on Back goes back one screen', async () => {
+  const phone = await launchPhone()
+  await phone.tapControl('Settings')
+  await phone.tapControl('Upload queue')
+  await phone.getControl('Back').dblclick()
+  expect(await phone.getControl('Settings', 'heading').count()).toBe(1)
+})
+
+test('a double tap on a sheet’s button does not reach the screen under it', async () => {
+  const phone = await launchWithLibrary()
+  await phone.tapControl(/^Lecture/)
+  await phone.tapControl('Rename')
+  await phone.getControl('Save').dblclick()
+  expect(await phone.executeSql('SELECT id FROM markers')).toHaveLength(1)
+})
+
+test('a filter scrolls the list to the top', async () => {
+  const phone = await launchWithLibrary()
+  const firstRow = phone.getControl(/^Lecture/)
+  await firstRow.hover()
+  const boxBefore = await firstRow.boundingBox()
+  while (await phone.getControl(/^Take 30,/).count() === 0) await phone.page.mouse.wheel(0, 400)
+  await phone.tapControl(/^Work,/, 'tab')
+  expect(await firstRow.boundingBox()).toEqual(boxBefore)
+})
+
 test('a swipe from the left edge goes back', async () => {
   const phone = await launchPhone()
   await phone.tapControl('Settings')
