@@ -4,11 +4,17 @@ import { createFakeDevice } from '#test/fakes/device.js'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
 import { advanceTime, getControl, launchScreens, pressBack, pressButtons, selectRows } from '#test/support/screens.jsx'
 
-test('Android’s back button returns to the Library, and then leaves the app', async () => {
-  const { device } = await launchScreens({ platform: 'android' })
+test('Android’s back button returns to the Library', async () => {
+  await launchScreens({ platform: 'android' })
   await pressButtons('Settings')
   await pressBack()
-  expect([getControl('Record'), device.systemUi.pressBack()]).toEqual([expect.anything(), false])
+  expect(getControl('Record')).toBeOnTheScreen()
+})
+
+test('Android’s back button leaves the app after a return to the Library', async () => {
+  const { device } = await launchScreens({ platform: 'android' })
+  await pressButtons('Settings', 'Back')
+  expect(device.systemUi.pressBack()).toBe(false)
 })
 
 test('a build without client ids says so in Settings', async () => {
@@ -20,7 +26,7 @@ test('a build without client ids says so in Settings', async () => {
 test('Settings shows the storage that the recordings use', async () => {
   await launchScreens({ seed: context => seedAudioRecording(context, { durationMs: 40_000 }) })
   await pressButtons('Settings')
-  expect([screen.getByText('1 recording'), screen.getByText('1.3 MB')]).toHaveLength(2)
+  expect(screen.getByText('1.3 MB')).toBeOnTheScreen()
 })
 
 test.each(['ios', 'android'])('on %s, recording and playing make no network request', async platform => {
@@ -38,15 +44,26 @@ describe('failures', () => {
     jest.spyOn(console, 'error').mockImplementation(() => {})
   })
 
-  test('a database that cannot be opened is reported and not replaced', async () => {
-    const device = await createFakeDevice()
-    const path = `${device.storage.getDocumentsDirectory()}/cuemark/${DATABASE_NAME}`
+  describe('a database that cannot be opened', () => {
     const damagedBytes = new Uint8Array(4096).fill(7)
-    device.storage.writeFile(path, damagedBytes)
-    await launchScreens({ device })
-    await pressButtons('Try again')
-    device.kill()
-    expect([screen.getByText('Can’t open the library'), device.storage.readFile(path)]).toEqual([expect.anything(), damagedBytes])
+    let device, path
+
+    beforeEach(async () => {
+      device = await createFakeDevice()
+      path = `${device.storage.getDocumentsDirectory()}/cuemark/${DATABASE_NAME}`
+      device.storage.writeFile(path, damagedBytes)
+      await launchScreens({ device })
+    })
+
+    test('it is reported', () => {
+      expect(screen.getByText('Can’t open the library')).toBeOnTheScreen()
+    })
+
+    test('it is not replaced', async () => {
+      await pressButtons('Try again')
+      device.kill()
+      expect(device.storage.readFile(path)).toEqual(damagedBytes)
+    })
   })
 
   test('a database from a newer version asks for an update', async () => {

@@ -44,9 +44,17 @@ test('the default target is preselected', async () => {
   expect(getControl('Music', 'radio')).toBeChecked()
 })
 
-test('the last category offers no Delete, and the screen says why', async () => {
-  await pressButtons('Edit Memo', 'Delete', 'Delete category', 'Edit Music', 'Delete', 'Delete category', 'Edit Work')
-  expect([queryControl('Delete'), screen.getByText(/the last one can’t be deleted/)]).toEqual([null, expect.anything()])
+describe('the last category', () => {
+  beforeEach(() => pressButtons('Edit Memo', 'Delete', 'Delete category', 'Edit Music', 'Delete', 'Delete category'))
+
+  test('its menu offers no Delete', async () => {
+    await pressButtons('Edit Work')
+    expect(queryControl('Delete')).toBeNull()
+  })
+
+  test('the screen says why it stays', () => {
+    expect(screen.getByText(/the last one can’t be deleted/)).toBeOnTheScreen()
+  })
 })
 
 test.each([

@@ -62,15 +62,23 @@ describe('connected', () => {
     expect(await waitForControl(/^Lecture.*Failed$/)).toBeOnTheScreen()
   })
 
-  test('the queue shows a full Drive, and Retry completes the upload', async () => {
-    server.setFull(true)
-    await pressButtons('Upload to Drive')
-    await waitForControl('Failed')
-    await pressButtons('Failed')
-    expect(screen.getByText('Drive storage full')).toBeOnTheScreen()
-    server.setFull(false)
-    await pressButtons('Retry Lecture')
-    expect(await waitForText('Nothing waiting')).toBeOnTheScreen()
+  describe('with a full Drive', () => {
+    beforeEach(async () => {
+      server.setFull(true)
+      await pressButtons('Upload to Drive')
+      await waitForControl('Failed')
+      await pressButtons('Failed')
+    })
+
+    test('the queue says why the job failed', () => {
+      expect(screen.getByText('Drive storage full')).toBeOnTheScreen()
+    })
+
+    test('Retry completes the upload once there is room', async () => {
+      server.setFull(false)
+      await pressButtons('Retry Lecture')
+      expect(await waitForText('Nothing waiting')).toBeOnTheScreen()
+    })
   })
 
   describe('on cellular', () => {
@@ -107,19 +115,28 @@ describe('connected', () => {
       expect(readSidecarText(server)).toBe('00:00 Marker 1\n')
     })
 
-    test('markers that were edited on Drive are replaced only after a question', async () => {
-      server.writeFile(listSidecarFiles(server)[0].id, '00:03 Edited')
-      await pressButtons('Add marker', 'Update markers on Drive')
-      await waitForControl('Markers edited on Drive')
-      expect(readSidecarText(server)).toBe('00:03 Edited')
-      await pressButtons('Markers edited on Drive', 'Replace on Drive')
-      await waitForControl('Uploaded')
-      expect(readSidecarText(server)).toBe('00:00 Marker 1\n')
+    describe('markers that were edited on Drive', () => {
+      beforeEach(async () => {
+        server.writeFile(listSidecarFiles(server)[0].id, '00:03 Edited')
+        await pressButtons('Add marker', 'Update markers on Drive')
+        await waitForControl('Markers edited on Drive')
+      })
+
+      test('an update keeps them', () => {
+        expect(readSidecarText(server)).toBe('00:03 Edited')
+      })
+
+      test('a confirmation replaces them', async () => {
+        await pressButtons('Markers edited on Drive', 'Replace on Drive')
+        await waitForControl('Uploaded')
+        expect(readSidecarText(server)).toBe('00:00 Marker 1\n')
+      })
     })
 
     test('acceptance 12: a local deletion keeps the Drive copy', async () => {
       await pressButtons('More actions', 'Delete', 'Delete recording')
-      expect([screen.getByText(/No recordings yet/), listDrivePaths(server)]).toEqual([expect.anything(), LECTURE_PATHS])
+      await waitForText(/No recordings yet/)
+      expect(listDrivePaths(server)).toEqual(LECTURE_PATHS)
     })
 
     test('the empty Library offers to restore it', async () => {

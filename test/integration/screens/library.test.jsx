@@ -16,9 +16,13 @@ async function searchFor (text) {
   await typeText('Search', text)
 }
 
-test('acceptance 1: a fresh install is empty and has three categories', async () => {
+test('acceptance 1: a fresh install is empty', async () => {
   await launchScreens()
   expect(screen.getByText('No recordings yet. Tap the button to record.')).toBeOnTheScreen()
+})
+
+test('acceptance 1: a fresh install has three categories', async () => {
+  await launchScreens()
   await pressButtons('Categories')
   expect(screen.getAllByRole('button', { name: /^Edit / }).map(button => button.props.accessibilityLabel)).toEqual(['Edit Work', 'Edit Music', 'Edit Memo'])
 })
@@ -39,9 +43,14 @@ test.each([
   expect(screen.getByText(expectedBadge)).toBeOnTheScreen()
 })
 
-test('a recording whose file is missing says so and can be deleted', async () => {
+test('a recording whose file is missing says so', async () => {
   await launchScreens({ seed: seedRecording })
-  await pressButtons(/^Lecture.*Audio file missing/, 'Delete', 'Delete recording')
+  expect(getControl(/^Lecture.*Audio file missing/)).toBeOnTheScreen()
+})
+
+test('a recording whose file is missing can be deleted', async () => {
+  await launchScreens({ seed: seedRecording })
+  await pressButtons(/^Lecture/, 'Delete', 'Delete recording')
   expect(screen.getByText(/No recordings yet/)).toBeOnTheScreen()
 })
 
@@ -60,13 +69,16 @@ describe('with two recordings', () => {
     ({ device } = await launchScreens({ seed: seedLibrary }))
   })
 
-  test('a chip shows its count and filters the list', async () => {
+  test('a chip filters the list', async () => {
     await pressControl('Music, 1 recording', 'tab')
-    expect([queryControl(/^Budget/), queryControl(/^Chorus/)]).toEqual([null, expect.anything()])
+    expect(screen.getAllByText(/^(Budget|Chorus)$/).map(text => text.props.children)).toEqual(['Chorus'])
+  })
+
+  test('there is no Favourites chip without a favourite', () => {
+    expect(queryControl(/^Favourites/, 'tab')).toBeNull()
   })
 
   test('the Favourites chip appears with the first favourite', async () => {
-    expect(queryControl(/^Favourites/, 'tab')).toBeNull()
     await pressButtons(/^Budget/, 'Add to favourites', 'Back')
     expect(getControl('Favourites, 1 recording', 'tab')).toBeOnTheScreen()
   })
@@ -82,11 +94,15 @@ describe('with two recordings', () => {
     expect(screen.getByText(/No name or marker contains “trombone”/)).toBeOnTheScreen()
   })
 
-  test('the filter and the search are kept on return from the Player', async () => {
-    await pressControl(/^Music/, 'tab')
+  test('the search is kept on return from the Player', async () => {
     await searchFor('cho')
     await pressButtons(/^Chorus/, 'Back')
     expect(screen.getByDisplayValue('cho')).toBeOnTheScreen()
+  })
+
+  test('the filter is kept on return from the Player', async () => {
+    await pressControl(/^Music/, 'tab')
+    await pressButtons(/^Chorus/, 'Back')
     expect(getControl(/^Music/, 'tab')).toBeSelected()
   })
 
@@ -96,10 +112,21 @@ describe('with two recordings', () => {
     expect(getControl(/^Forecast, Work/)).toBeOnTheScreen()
   })
 
-  test('a refused name keeps the text and shows why', async () => {
-    await runAccessibilityAction(getControl(/^Budget/), 'rename')
-    await saveText('Name', 'a'.repeat(101))
-    expect([screen.getByDisplayValue('a'.repeat(101)), screen.getByText('Use 100 characters or fewer. This has 101.')]).toHaveLength(2)
+  describe('a refused name', () => {
+    const longName = 'a'.repeat(101)
+
+    beforeEach(async () => {
+      await runAccessibilityAction(getControl(/^Budget/), 'rename')
+      await saveText('Name', longName)
+    })
+
+    test('it stays in the field', () => {
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue(longName)
+    })
+
+    test('the sheet says why', () => {
+      expect(screen.getByText('Use 100 characters or fewer. This has 101.')).toBeOnTheScreen()
+    })
   })
 
   test.each([[/^Budget/, /This is the only copy/], [/^Chorus/, /The copy on Google Drive is kept/]])('deleting %s says %s', async (rowName, expectedMessage) => {
