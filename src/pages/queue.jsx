@@ -26,12 +26,13 @@ function createListItems (jobs) {
 function QueueHeader () {
   const { platformName } = useServices()
   const activeJob = useSelector(state => state.transfers.jobs.find(job => job.state === 'active'))
+  const hasPendingJob = useSelector(state => state.transfers.jobs.some(job => job.state !== 'failed'))
 
   return (
     <>
       <DriveBanners />
       {activeJob && <ActiveTransfer job={activeJob} />}
-      {platformName === 'ios' && <IconLabel style={styles.hint} variant='caption' icon='information-outline' label='Keep Cuemark open until these finish.' />}
+      {platformName === 'ios' && hasPendingJob && <IconLabel style={styles.hint} variant='caption' icon='information-outline' label='Keep Cuemark open until these finish.' />}
     </>
   )
 }

@@ -11,6 +11,10 @@ export function LibraryBanners () {
   const runAction = useAction()
   const saveProblem = useSelector(state => state.recorder.status === 'saveFailed' ? state.recorder.problem : null)
   const { isSpaceLow, availableBytes } = useSelector(state => state.readiness)
+  const isSearching = useSelector(state => state.library.isSearching)
+
+  // Banners would push the results under the keyboard.
+  if (isSearching) return null
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { createFakeDevice } from '#test/fakes/device.js'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
-import { launchScreens, pressButtons, typeText } from '#test/support/screens.jsx'
+import { launchScreens, pressButtons, pressControl } from '#test/support/screens.jsx'
 
 describe('a standing banner', () => {
   let device
@@ -18,10 +18,8 @@ describe('a standing banner', () => {
     expect(listBannerAnnouncements()).toHaveLength(1)
   })
 
-  test('it is not announced again for each search letter', async () => {
-    await pressButtons('Search')
-    await typeText('Search', 'L')
-    await typeText('Search', 'Le')
+  test('it is not announced again for another filter', async () => {
+    await pressControl(/^Work/, 'tab')
     expect(listBannerAnnouncements()).toHaveLength(1)
   })
 })

@@ -89,6 +89,14 @@ describe('with two recordings', () => {
     expect(getPlaybackText()).toBe('00:05 of 00:08')
   })
 
+  test('banners give way to a search', async () => {
+    device.storage.setAvailableBytes(90e6)
+    await pressButtons('Settings', 'Back')
+    await screen.findByText(/is free/)
+    await searchFor('cho')
+    expect(screen.queryByText(/is free/)).toBeNull()
+  })
+
   test('a search without results says so', async () => {
     await searchFor('trombone')
     expect(screen.getByText(/No name or marker contains “trombone”/)).toBeOnTheScreen()
