@@ -80,13 +80,3 @@ export function createSegmentReader ({ fileSystem, path }) {
 
   return { path, getPendingBytes, readFrames, rejectFormat, getInfo }
 }
-
-/**
- * Reads a whole segment and writes nothing, so it also works on a full disk.
- * @returns {Promise<SegmentInfo>} The status is never 'formatMismatch'.
- */
-export async function scanSegment ({ fileSystem, path }) {
-  const reader = createSegmentReader({ fileSystem, path })
-  await reader.readFrames({ onFrames: () => {} })
-  return reader.getInfo()
-}

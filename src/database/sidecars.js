@@ -4,8 +4,6 @@ const table = defineTable({ tableName: 'sidecars' })
 
 const EMPTY_SIDECAR = { driveFileId: null, md5Checksum: null, markerText: null, pendingText: null }
 
-export const deleteSidecar = table.deleteRow
-
 export function getSidecar (database, recordingId) {
   return table.getRow(database, recordingId) ?? EMPTY_SIDECAR
 }

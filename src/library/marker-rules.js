@@ -10,7 +10,7 @@ const DEFAULT_LABEL_PATTERN = /^Marker (\d{1,9})$/
 const LABEL_SEPARATOR = ' / '
 
 export const formatDefaultLabel = markerNumber => `Marker ${markerNumber}`
-export const isDefaultLabel = label => DEFAULT_LABEL_PATTERN.test(label)
+const isDefaultLabel = label => DEFAULT_LABEL_PATTERN.test(label)
 
 /** Returns n for "Marker n", and 0 for a custom label. */
 export function parseDefaultLabel (label) {

@@ -73,5 +73,5 @@ export function createClips (context) {
     return clipId
   }
 
-  return { saveClip, initialize: recordings.completeDeletions }
+  return { saveClip }
 }

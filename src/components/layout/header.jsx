@@ -8,7 +8,7 @@ import { useTheme } from '#src/hooks/use-theme.js'
 import { spacing } from '#src/styles/spacing.js'
 
 /** Takes a screen reader's focus when its screen comes to the top, as in a native navigation bar. */
-export function BackButton () {
+function BackButton () {
   const navigate = useNavigate()
   const isFocused = useIsScreenFocused()
   const hasEntered = useHasScreenEntered()

@@ -183,7 +183,7 @@ describe.each(['ios', 'android'])('saving a clip on %s', platform => {
       const { device, saveClip } = await createFixture(recordingOptions)
       await Promise.race([device.killBeforeWrite(writeIndex), saveClip()])
       const relaunched = await createTestContext({ device })
-      await createClips(relaunched.context).initialize()
+      await relaunched.context.recordings.completeDeletions()
       expect({ writeIndex, ...countStoredItems(relaunched) }).toEqual({ writeIndex, rowCount: 1, fileCount: 1 })
     }
   })
