@@ -71,6 +71,7 @@ export async function captureRecorderProblems (phone) {
   await recordWithMarkers(phone, [1500])
   await tapControl('Stop')
   await waitForText('can’t read')
+  await page.getByRole('alert').waitFor({ state: 'detached' })
   await capture('library-unreadable')
 
   // The clock jumps, and the encoder writes only a few frames for that time.
@@ -107,6 +108,7 @@ export async function capturePlayer ({ capture, page, importSamples, tapControl 
   }
   await tapControl('Save clip')
   await capture('player-clip-saved')
+  await page.getByRole('alert').waitFor({ state: 'detached' })
 
   await tapControl('Back')
   await capture('library-mini-player')

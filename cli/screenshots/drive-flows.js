@@ -25,6 +25,7 @@ export async function captureDrive ({ capture, page, driveServer, importSamples,
   await tapControl('Select all')
   await setConditions({ connection: 'none' })
   await tapControl('Upload')
+  await page.getByRole('alert').waitFor({ state: 'detached' })
   await captureQueue('queue-offline')
 
   // The first job completes, the second meets a full Drive, and the third is held before its second chunk.
@@ -63,6 +64,22 @@ export async function captureDrive ({ capture, page, driveServer, importSamples,
   await tapControl('Update markers on Drive')
   await tapControl('Markers edited on Drive')
   await capture('sheet-replace-markers')
+  await tapControl('Cancel')
+  await tapControl('Back')
+
+  await setConditions({ connection: 'cellular' })
+  await tapControl('Settings')
+  await tapControl(/^Upload queue/)
+  await tapControl(/^Retry Scales/)
+  await tapControl('Back')
+  for (const [email, name] of [['work@example.com', 'settings-other-account'], ['personal@example.com']]) {
+    await tapControl('Disconnect')
+    await tapControl('Disconnect')
+    await signIn('Connect', email)
+    await waitForText('for another account')
+    if (name) await capture(name)
+  }
+  await setConditions({ connection: 'wifi' })
 
   await executeSql('DELETE FROM transfer_jobs')
   await executeSql('DELETE FROM recordings')

@@ -52,7 +52,7 @@ export async function createSampleDevice ({ hasLongNames }) {
       createdAt: dayjs().subtract(dayCount, 'day').subtract(10 + index * 88, 'minute').toISOString(),
       durationMs: seconds * 1000 + 100,
       levels: createSpeechLevels(seconds * 1000, index * 7 * MINUTE_MS),
-      format: { bitrate: 8000 }
+      format: { bitrate: 16000 }
     })
     recordings.updateRecording(id, { bitrate: 256000 })
     if (!hasFile) await fileSystem.remove(paths.resolvePath(filePath))

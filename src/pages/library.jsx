@@ -27,9 +27,8 @@ export function LibraryPage () {
     <Page bottomBar={<BottomBar />}>
       <LibraryHeader />
       <FilterChips />
-      {hasRows
-        ? <RecordingList />
-        : <PageScrollView><LibraryBanners /><LibraryPlaceholder /></PageScrollView>}
+      <LibraryBanners />
+      {hasRows ? <RecordingList /> : <PageScrollView><LibraryPlaceholder /></PageScrollView>}
       <MiniPlayer />
     </Page>
   )

@@ -42,8 +42,8 @@ export function SettingsPage () {
   return (
     <Page>
       <Header title='Settings' />
+      <DriveBanners />
       <PageScrollView>
-        <DriveBanners />
         <View style={styles.groups}>
           <SettingsGroup title='Input'>
             <ChoiceRow label='Channels' options={CHANNEL_OPTIONS} value={settings.channels} onChange={createUpdater('channels')} />

@@ -21,6 +21,7 @@ export const lightTheme = {
     textInverse: '#fbfaf7',
     border: '#d6cfc3',
     divider: '#ece7dd',
+    track: '#d6cfc3',
     accent: VERMILION,
     toggleActive: '#4a3520',
     success: '#247342',
@@ -47,6 +48,7 @@ export const darkTheme = {
     textInverse: '#171411',
     border: '#3d362f',
     divider: '#29241f',
+    track: '#4a423a',
     accent: VERMILION,
     toggleActive: '#efe9df',
     success: '#6cc48c',
@@ -74,6 +76,7 @@ export const displayTheme = {
     textAccent: '#ffd9cf',
     border: '#5a2114',
     divider: '#31130b',
+    track: '#31130b',
     error: AMBER,
     waveform: '#a8432b'
   }

@@ -25,7 +25,7 @@ export function SegmentBar ({ fraction, peakFraction = 0, ...props }) {
   return (
     <View {...props}>
       <Svg width='100%' height={HEIGHT} viewBox={`0 0 ${SEGMENT_COUNT - 0.2} 1`} preserveAspectRatio='none'>
-        <Path d={TRACK_PATH} fill={colors.divider} />
+        <Path d={TRACK_PATH} fill={colors.track} />
         <Path d={litPath} fill={colors.accent} />
       </Svg>
     </View>

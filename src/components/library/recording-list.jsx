@@ -6,7 +6,6 @@ import { SectionLabel } from '#src/components/common/section-label.jsx'
 import { useTodayEpochMs } from '#src/hooks/use-current-time.js'
 import { getPlayerPath } from '#src/routes.js'
 import { loadNextPage } from '#src/store/library.js'
-import { LibraryBanners } from './library-banners.jsx'
 import { createListItems } from './list-items.js'
 import { MarkerResultRow } from './marker-result-row.jsx'
 import { RecordingRow } from './recording-row.jsx'
@@ -52,7 +51,6 @@ export function RecordingList () {
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      ListHeaderComponent={LibraryBanners}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       onScrollBeginDrag={() => replaceOpenSwipeable(null)}
