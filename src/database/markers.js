@@ -15,6 +15,14 @@ export function listMarkers (database, recordingId) {
   return table.selectAll(database, `SELECT ${COLUMNS} FROM markers WHERE recording_id = ? ORDER BY position_ms`, [recordingId])
 }
 
+/** Rebuilds the recording's row of label_index. No search text contains the separator, a line break. */
+export function indexLabels (database, recordingId) {
+  database.execute(
+    'REPLACE INTO label_index (recording_id, search_keys) SELECT ?, group_concat(search_key, char(10)) FROM markers WHERE recording_id = ?',
+    [recordingId, recordingId]
+  )
+}
+
 export function searchMarkers (database, recordingId, searchKey) {
   return table.selectAll(
     database,

@@ -43,14 +43,8 @@ export function listRecordingRows (database, { categoryId, isFavourite, searchKe
   if (categoryId) addCondition('category_id = ?', categoryId)
   if (isFavourite) addCondition('is_favourite = 1')
   if (after) addCondition('(created_at, id) < (?, ?)', after.createdAt, after.id)
-  if (searchKey) {
-    // instr, unlike LIKE, has no wildcard characters. One scan of the marker index is twice as fast as a lookup per recording.
-    addCondition(
-      '(instr(search_key, ?) OR id IN (SELECT DISTINCT recording_id FROM markers WHERE instr(markers.search_key, ?)))',
-      searchKey,
-      searchKey
-    )
-  }
+  // instr, unlike LIKE, has no wildcard characters.
+  if (searchKey) addCondition('(instr(search_key, ?) OR id IN (SELECT recording_id FROM label_index WHERE instr(search_keys, ?)))', searchKey, searchKey)
 
   const rows = table.selectAll(database, `
     SELECT id, name, category_id, file_path, created_at, duration_ms, overview, is_favourite, upload_state, uploaded_name,

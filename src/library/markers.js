@@ -12,7 +12,11 @@ export function createMarkers ({ database, events, clock, createId }) {
   const listMarkers = recordingId => markerTable.listMarkers(database, recordingId)
 
   function commitChange (recordingId, task) {
-    const result = database.runTransaction(task)
+    const result = database.runTransaction(() => {
+      const taskResult = task()
+      markerTable.indexLabels(database, recordingId)
+      return taskResult
+    })
     events.emit('markersChanged', { recordingId })
     return result
   }

@@ -35,7 +35,7 @@ test('the recording keeps its fields', () => {
     bitrate: 256000,
     inputType: 'builtin',
     isFavourite: true,
-    driveFileId: '-SpvFJfzpk51i1PdJ4uP5xpNRNL7p-9Q',
+    driveFileId: 'YxOWVG5jK7KlHRzs_2DrFjOxIT_HMqDp',
     uploadedName: 'Bob\'s "band"'
   })
 })

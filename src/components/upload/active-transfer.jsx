@@ -16,7 +16,7 @@ function describeProgress (progress) {
   if (!progress?.totalBytes) return 'Contacting Drive'
   if (progress.bytesTransferred >= progress.totalBytes) return 'Finishing'
   const bytes = `${formatBytes(progress.bytesTransferred)} of ${formatBytes(progress.totalBytes)}`
-  return progress.remainingMs === null ? bytes : `${bytes} · ${formatTimeSpan(progress.remainingMs)} left`
+  return progress.remainingMs === null ? bytes : `${bytes} · ${formatTimeSpan(Math.max(progress.remainingMs, 1000))} left`
 }
 
 export function ActiveTransfer ({ job }) {

@@ -61,8 +61,13 @@ const STATEMENTS = [
     search_key TEXT NOT NULL,
     created_at TEXT NOT NULL
   )`,
-  // search_key makes this a covering index for label search.
-  'CREATE INDEX markers_by_recording ON markers (recording_id, position_ms, search_key)'
+  'CREATE INDEX markers_by_recording ON markers (recording_id, position_ms)',
+
+  // Each recording's marker search keys as one text, so that a search scans one row per recording.
+  `CREATE TABLE label_index (
+    recording_id TEXT PRIMARY KEY REFERENCES recordings (id) ON DELETE CASCADE,
+    search_keys TEXT
+  )`
 ]
 
 const INITIAL_CATEGORIES = [

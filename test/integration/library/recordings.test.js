@@ -47,6 +47,23 @@ describe('search', () => {
     expect([searchNames('draft'), searchNames('final')]).toEqual([[], ['Final']])
   })
 
+  test('it finds a relabelled marker by its new label only', () => {
+    const { marker } = context.markers.addMarker({ recordingId: seedRecording(context).id, positionMs: 0, label: 'Draft' })
+    context.markers.labelMarker(marker.id, 'Final')
+    expect([searchNames('draft'), searchNames('final')]).toEqual([[], ['Lecture']])
+  })
+
+  test('it does not find a deleted marker', () => {
+    const { marker } = context.markers.addMarker({ recordingId: seedRecording(context).id, positionMs: 0, label: 'Draft' })
+    context.markers.deleteMarker(marker.id)
+    expect(searchNames('draft')).toEqual([])
+  })
+
+  test('a match does not span two labels', () => {
+    context.markers.importMarkers(seedRecording(context).id, [{ positionMs: 1000, label: 'Intro' }, { positionMs: 4000, label: 'Verse' }])
+    expect(searchNames('intro\nverse')).toEqual([])
+  })
+
   test('a label match lists the matching markers', () => {
     context.markers.importMarkers(seedRecording(context).id, [{ positionMs: 1000, label: 'Intro' }, { positionMs: 4000, label: 'Café order' }])
     expect(context.recordings.listRows({ searchText: 'cafe' })[0].matchingMarkers).toMatchObject([{ positionMs: 4000, label: 'Café order' }])
