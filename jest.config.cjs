@@ -11,6 +11,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 30000,
+  // Jest's default leaves one core idle, which doubles the run on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,
