@@ -35,21 +35,21 @@ async function runFlow (variantName, flowName, sampleDevice) {
   const phone = await openPhone({ ...phoneOptions, audio: 'synthetic', deviceScaleFactor: 2 })
   const { page } = phone
 
-  async function capture (name) {
+  async function captureScreen (name) {
     if (hasLargeText) await page.addStyleTag({ content: LARGE_TEXT_CSS })
     await page.waitForTimeout(ANIMATION_WAIT_MS)
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png` })
   }
 
   try {
-    await FLOWS[flowName]({ ...phone, ...createUser(phone), capture, importSamples: () => phone.importDevice(sampleDevice) })
+    await FLOWS[flowName]({ ...phone, ...createUser(phone), captureScreen, importSamples: () => phone.importDevice(sampleDevice) })
     // Chromium itself logs each HTTP error status, which the Drive flow causes on purpose.
     const appErrors = phone.consoleErrors.filter(message => !message.startsWith('Failed to load resource'))
     if (appErrors.length > 0) throw new Error(`The page logged errors:\n${appErrors.join('\n')}`)
     console.log(`${variantName} ${flowName}: ok`)
   } catch (error) {
     console.error(`${variantName} ${flowName}: ${error.stack}`)
-    await capture(`FAILED-${flowName}`)
+    await captureScreen(`FAILED-${flowName}`)
     process.exitCode = 1
   } finally {
     await phone.close()

@@ -16,54 +16,54 @@ async function recordWithMarkers ({ page, tapControl }, markerDelaysMs) {
 }
 
 export async function captureRecorder (phone) {
-  const { capture, getControl, tapControl, waitForText, setConditions, callPreview } = phone
+  const { captureScreen, getControl, tapControl, waitForText, setConditions, callPreview } = phone
   await recordWithMarkers(phone, [700, 900, 3500])
   await tapControl('Label Marker 2')
   await getControl('Label', 'textbox').fill('Hiring plan')
-  await capture('sheet-marker-label')
+  await captureScreen('sheet-marker-label')
   await tapControl('Save')
-  await capture('recorder')
+  await captureScreen('recorder')
 
   await tapControl('Pause')
-  await capture('recorder-paused')
+  await captureScreen('recorder-paused')
   await tapControl('Discard')
-  await capture('sheet-discard')
+  await captureScreen('sheet-discard')
   await tapControl('Keep')
   await tapControl('Resume')
   await callPreview('pressBack')
-  await capture('sheet-stop-and-save')
+  await captureScreen('sheet-stop-and-save')
   await tapControl('Keep recording')
   await setConditions({ isCallActive: true })
-  await capture('recorder-interrupted')
+  await captureScreen('recorder-interrupted')
 
   await setConditions({ isCallActive: false, availableMegabytes: 0 })
   await tapControl('Stop')
   await waitForText('Not saved yet')
-  await capture('recorder-save-failed')
+  await captureScreen('recorder-save-failed')
   await tapControl('Go to Library')
-  await capture('library-save-failed')
+  await captureScreen('library-save-failed')
   await setConditions({ availableMegabytes: 4000 })
   await tapControl('Save recording')
   await tapControl(/^Recording/)
-  await capture('player-first-save')
+  await captureScreen('player-first-save')
 }
 
 export async function captureRecorderProblems (phone) {
-  const { capture, page, tapControl, waitForText, setConditions, relaunch } = phone
+  const { captureScreen, page, tapControl, waitForText, setConditions, relaunch } = phone
   await setConditions({ isHeadsetConnected: true, availableMegabytes: 4000 })
   await recordWithMarkers(phone, [1500])
-  await capture('recorder-headset')
+  await captureScreen('recorder-headset')
   await setConditions({ isHeadsetConnected: false, availableMegabytes: 80 })
   await waitForText('Storage is low')
-  await capture('recorder-low-storage')
+  await captureScreen('recorder-low-storage')
 
   await operateMicrophone(page, 'setLevelDb(-160)')
   await waitForText('No sound')
-  await capture('recorder-silent')
+  await captureScreen('recorder-silent')
 
   await relaunch()
   await waitForText('It recovered')
-  await capture('library-recovered-low-storage')
+  await captureScreen('library-recovered-low-storage')
 
   await setConditions({ availableMegabytes: 4000 })
   await relaunch()
@@ -72,7 +72,7 @@ export async function captureRecorderProblems (phone) {
   await tapControl('Stop')
   await waitForText('can’t read')
   await page.getByRole('alert').waitFor({ state: 'detached' })
-  await capture('library-unreadable')
+  await captureScreen('library-unreadable')
 
   // The clock jumps, and the encoder writes only a few frames for that time.
   await operateMicrophone(page, 'writeGarbage(false)')
@@ -84,10 +84,10 @@ export async function captureRecorderProblems (phone) {
   }, THREE_HOURS_MS)
   await waitForText(/^3:00/)
   await operateMicrophone(page, 'setCaptureRate(1)')
-  await capture('recorder-three-hours')
+  await captureScreen('recorder-three-hours')
 }
 
-export async function capturePlayer ({ capture, page, importSamples, tapControl }) {
+export async function capturePlayer ({ captureScreen, page, importSamples, tapControl }) {
   await importSamples()
   await tapControl(/^Budget review/)
   await tapControl('Next marker')
@@ -96,30 +96,30 @@ export async function capturePlayer ({ capture, page, importSamples, tapControl 
   await tapControl('Forward 15 seconds')
   await tapControl('Forward 15 seconds')
   await tapControl('Play')
-  await capture('player')
+  await captureScreen('player')
 
   await tapControl('Loop', 'switch')
   await tapControl('Skip silence', 'switch')
-  await capture('player-loop')
+  await captureScreen('player-loop')
   for (const [controlName, name, closeLabel] of [[/^Speed/, 'speed'], ['More actions', 'player-menu'], ['Edit Hiring plan', 'marker', 'Done'], ['Upload to Drive', 'connect']]) {
     await tapControl(controlName)
-    await capture(`sheet-${name}`)
+    await captureScreen(`sheet-${name}`)
     await tapControl(closeLabel ?? 'Cancel')
   }
   await tapControl('Save clip')
-  await capture('player-clip-saved')
+  await captureScreen('player-clip-saved')
   await page.getByRole('alert').waitFor({ state: 'detached' })
 
   await tapControl('Back')
-  await capture('library-mini-player')
+  await captureScreen('library-mini-player')
   await tapControl(/^Organic/)
-  await capture('player-lecture')
+  await captureScreen('player-lecture')
   await tapControl('Next marker')
   for (let step = 0; step < 4; step++) await tapControl('Zoom in')
-  await capture('player-zoomed')
+  await captureScreen('player-zoomed')
 
   // The copy never completes, so its progress sheet stays open.
   await page.evaluate(() => globalThis.preview.device.kill())
   await tapControl('Share file')
-  await capture('sheet-progress')
+  await captureScreen('sheet-progress')
 }

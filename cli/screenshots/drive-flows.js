@@ -2,11 +2,11 @@
 
 import { isLaterChunk, listSidecarFiles } from '#test/support/drive-app.js'
 
-export async function captureDrive ({ capture, page, driveServer, importSamples, getControl, tapControl, waitForText, dragControl, signIn, setConditions, executeSql, relaunch }) {
+export async function captureDrive ({ captureScreen, page, driveServer, importSamples, getControl, tapControl, waitForText, dragControl, signIn, setConditions, executeSql, relaunch }) {
   async function captureQueue (name) {
     await tapControl('Settings')
     await tapControl(/^Upload queue/)
-    await capture(name)
+    await captureScreen(name)
     await tapControl('Back')
     await tapControl('Back')
   }
@@ -15,9 +15,9 @@ export async function captureDrive ({ capture, page, driveServer, importSamples,
   await tapControl('Settings')
   await signIn('Connect')
   await waitForText('personal@example.com')
-  await capture('settings')
+  await captureScreen('settings')
   await tapControl('Disconnect')
-  await capture('sheet-disconnect')
+  await captureScreen('sheet-disconnect')
   await tapControl('Cancel')
   await tapControl('Back')
 
@@ -36,7 +36,7 @@ export async function captureDrive ({ capture, page, driveServer, importSamples,
   })
   await setConditions({ connection: 'wifi' })
   await heldRequest
-  await capture('library-badges')
+  await captureScreen('library-badges')
   await captureQueue('queue-drive-full')
   driveServer.clearFaults()
   releaseUpload()
@@ -47,15 +47,15 @@ export async function captureDrive ({ capture, page, driveServer, importSamples,
   await getControl('Name', 'textbox').fill('Budget review, final')
   await tapControl('Save')
   await tapControl('Add marker')
-  await capture('player-update-markers')
+  await captureScreen('player-update-markers')
   driveServer.revokeAccess()
   await tapControl('Update markers on Drive')
   await tapControl('Back')
   await waitForText('Reconnect Google Drive')
-  await capture('library-reconnect')
+  await captureScreen('library-reconnect')
   await signIn('Reconnect Google Drive')
   await getControl(/older name/).waitFor()
-  await capture('library-older-name')
+  await captureScreen('library-older-name')
 
   await tapControl(/^Budget review/)
   driveServer.writeFile(listSidecarFiles(driveServer)[0].id, '00:10 Edited on a computer')
@@ -63,7 +63,7 @@ export async function captureDrive ({ capture, page, driveServer, importSamples,
   await tapControl('Add marker')
   await tapControl('Update markers on Drive')
   await tapControl('Markers edited on Drive')
-  await capture('sheet-replace-markers')
+  await captureScreen('sheet-replace-markers')
   await tapControl('Cancel')
   await tapControl('Back')
 
@@ -77,28 +77,28 @@ export async function captureDrive ({ capture, page, driveServer, importSamples,
     await tapControl('Disconnect')
     await signIn('Connect', email)
     await waitForText('for another account')
-    if (name) await capture(name)
+    if (name) await captureScreen(name)
   }
   await setConditions({ connection: 'wifi' })
 
   await executeSql('DELETE FROM transfer_jobs')
   await executeSql('DELETE FROM recordings')
   await relaunch()
-  await capture('library-empty-connected')
+  await captureScreen('library-empty-connected')
   const { release } = driveServer.holdNextRequest('list')
   await tapControl('Restore from Drive')
-  await capture('restore-loading')
+  await captureScreen('restore-loading')
   release({ type: 'error', status: 503 })
   await waitForText('Try again')
-  await capture('restore-error')
+  await captureScreen('restore-error')
   await tapControl('Try again')
   await tapControl(/^Budget review/, 'checkbox')
-  await capture('restore')
+  await captureScreen('restore')
   await setConditions({ connection: 'cellular' })
   await tapControl(/^Restore 1/)
-  await capture('restore-queued')
+  await captureScreen('restore-queued')
   await setConditions({ connection: 'wifi' })
   await tapControl(/^Restore all/)
   await waitForText('Nothing to restore')
-  await capture('restore-empty')
+  await captureScreen('restore-empty')
 }

@@ -2,7 +2,7 @@
 export function createSingleFlight (task) {
   let pendingResult = null
 
-  return function run (...parameters) {
+  return function runOnce (...parameters) {
     pendingResult ??= task(...parameters).finally(() => { pendingResult = null })
     return pendingResult
   }

@@ -19,22 +19,22 @@ export function createHttp ({ XMLHttpRequest }) {
 
       const request = new XMLHttpRequest()
 
-      function settle (callback, value) {
+      function settleRequest (callback, value) {
         signal?.removeEventListener('abort', abortRequest)
         callback(value)
       }
 
       function abortRequest () {
-        settle(reject, createAbortError())
+        settleRequest(reject, createAbortError())
         request.abort()
       }
 
       request.open(method, url)
       request.timeout = timeoutMs
       for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value)
-      request.onload = () => settle(resolve, { status: request.status, text: request.responseText, getHeader: name => request.getResponseHeader(name) })
-      request.onerror = () => settle(reject, new NetworkError(`${method} request failed without a response`))
-      request.ontimeout = () => settle(reject, new NetworkError(`${method} request exceeded timeoutMs ${timeoutMs}`))
+      request.onload = () => settleRequest(resolve, { status: request.status, text: request.responseText, getHeader: name => request.getResponseHeader(name) })
+      request.onerror = () => settleRequest(reject, new NetworkError(`${method} request failed without a response`))
+      request.ontimeout = () => settleRequest(reject, new NetworkError(`${method} request exceeded timeoutMs ${timeoutMs}`))
       if (onUploadProgress) request.upload.onprogress = event => onUploadProgress(event.loaded)
       signal?.addEventListener('abort', abortRequest)
       request.send(body)

@@ -30,14 +30,14 @@ export function createRecorderState () {
   let signalWarning = null
   let isSpaceLow = false
 
-  function update (changes) {
+  function updateState (changes) {
     const status = changes.status ?? getState().status
     const isCapturing = status === 'recording' || status === 'paused'
     const problem = statusProblem ?? PROBLEMS[signalWarning] ?? (isCapturing && isSpaceLow ? PROBLEMS.lowSpace : null)
     setState({ ...changes, problem })
   }
 
-  function reset (changes) {
+  function resetState (changes) {
     statusProblem = signalWarning = null
     isSpaceLow = false
     setState({ ...IDLE_STATE, ...changes })
@@ -52,31 +52,31 @@ export function createRecorderState () {
   return {
     getState,
     subscribe,
-    setIdle: () => reset({}),
-    setStarting: capture => reset({ status: 'starting', recordingId: capture.recordingId, format: capture.getFormat() }),
+    setIdle: () => resetState({}),
+    setStarting: capture => resetState({ status: 'starting', recordingId: capture.recordingId, format: capture.getFormat() }),
 
     /** `problem` explains the status, and is shown until the next call. */
     setStatus (status, capture, problem = null) {
       statusProblem = problem
       signalWarning = null
-      update({ status, levelDb: SILENCE_DB, peakDb: SILENCE_DB, ...getPositionChanges(capture), ...getFormatChange(capture.getFormat()) })
+      updateState({ status, levelDb: SILENCE_DB, peakDb: SILENCE_DB, ...getPositionChanges(capture), ...getFormatChange(capture.getFormat()) })
     },
 
     setLevel (capture, { positionMs, levelDb, peakDb, warning }) {
       signalWarning = warning
-      update({ levelDb, peakDb, ...getPositionChanges(capture, positionMs) })
+      updateState({ levelDb, peakDb, ...getPositionChanges(capture, positionMs) })
     },
 
     setUsage ({ availableBytes, pendingBytes, format, limit }) {
       const isSpaceKnown = availableBytes !== undefined
       if (isSpaceKnown) isSpaceLow = availableBytes < LOW_SPACE_BYTES
       const storageRemainingMs = isSpaceKnown ? getStorageRemainingMs({ availableBytes, pendingBytes, bitrate: format.bitrate }) : null
-      update({ remainingMs: limit.remainingMs, storageRemainingMs, ...getFormatChange(format) })
+      updateState({ remainingMs: limit.remainingMs, storageRemainingMs, ...getFormatChange(format) })
     },
 
     setInput (input) {
       const previousInput = getState().input
-      if (Object.keys(input).some(name => input[name] !== previousInput?.[name])) update({ input, isLowQualityInput: isLowQualityInput(input) })
+      if (Object.keys(input).some(name => input[name] !== previousInput?.[name])) updateState({ input, isLowQualityInput: isLowQualityInput(input) })
     }
   }
 }

@@ -49,7 +49,7 @@ export function createFakeDownloader ({ platform, startRequest, writeFile }) {
       progress?.({ jobId, contentLength, bytesWritten })
     }
 
-    async function settle (error) {
+    async function settleDownload (error) {
       if (isSuccessStatus() && (isAndroid || !error)) {
         await writeFile(toFile.replace(/^file:\/\//, ''), concatenateChunks(chunks, bytesWritten))
       }
@@ -60,7 +60,7 @@ export function createFakeDownloader ({ platform, startRequest, writeFile }) {
 
     function onEnd (error) {
       stopFunctions.delete(jobId)
-      settle(error).catch(reject)
+      settleDownload(error).catch(reject)
     }
 
     function abortRequest () {

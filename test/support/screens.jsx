@@ -9,7 +9,7 @@ import { createTestContext } from './test-context.js'
 let currentDevice
 
 /** Runs `action`, then lets the services and React settle. */
-export async function perform (action) {
+export async function performAction (action) {
   await act(async () => {
     action()
     await currentDevice.clock.advance(0)
@@ -36,15 +36,15 @@ export const queryControl = (name, role = 'button') => screen.queryByRole(role, 
 
 /** Presses each named button in turn. */
 export async function pressButtons (...names) {
-  for (const name of names) await perform(() => fireEvent.press(getControl(name)))
+  for (const name of names) await performAction(() => fireEvent.press(getControl(name)))
 }
 
-export const pressControl = (name, role) => perform(() => fireEvent.press(getControl(name, role)))
-export const pressBack = () => perform(currentDevice.systemUi.pressBack)
+export const pressControl = (name, role) => performAction(() => fireEvent.press(getControl(name, role)))
+export const pressBack = () => performAction(currentDevice.systemUi.pressBack)
 
-export const runAccessibilityAction = (element, actionName) => perform(() => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }))
+export const runAccessibilityAction = (element, actionName) => performAction(() => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }))
 
-export const typeText = (fieldLabel, text) => perform(() => fireEvent.changeText(screen.getByLabelText(fieldLabel), text))
+export const typeText = (fieldLabel, text) => performAction(() => fireEvent.changeText(screen.getByLabelText(fieldLabel), text))
 
 export async function saveText (fieldLabel, text) {
   await typeText(fieldLabel, text)

@@ -4,7 +4,7 @@ import { nodeTransport } from '#test/fakes/node-transport.js'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
 import { listDrivePaths, listSidecarFiles, readSidecarText } from '#test/support/drive-app.js'
 import { startTestDriveServer } from '#test/support/drive-server.js'
-import { advanceTime, getControl, launchScreens, perform, pressButtons, pressControl, saveText } from '#test/support/screens.jsx'
+import { advanceTime, getControl, launchScreens, performAction, pressButtons, pressControl, saveText } from '#test/support/screens.jsx'
 
 const WAIT_OPTIONS = { timeout: 15_000 }
 const LECTURE_PATHS = ['Voice Recordings > Work > Lecture.m4a', 'Voice Recordings > Work > Lecture.markers.txt']
@@ -83,7 +83,7 @@ describe('connected', () => {
 
   describe('on cellular', () => {
     beforeEach(async () => {
-      await perform(() => device.network.setConnection('cellular'))
+      await performAction(() => device.network.setConnection('cellular'))
       await pressButtons('Upload to Drive', 'Queued')
     })
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
 import {
-  getControl, getPlaybackText, launchScreens, perform, pressBack, pressButtons, pressControl, queryControl, runAccessibilityAction, saveText, typeText
+  getControl, getPlaybackText, launchScreens, performAction, pressBack, pressButtons, pressControl, queryControl, runAccessibilityAction, saveText, typeText
 } from '#test/support/screens.jsx'
 import { seedRecording } from '#test/support/test-context.js'
 
@@ -144,7 +144,7 @@ describe('with two recordings', () => {
 
   describe('both selected', () => {
     beforeEach(async () => {
-      await perform(() => fireEvent(getControl(/^Budget/), 'longPress'))
+      await performAction(() => fireEvent(getControl(/^Budget/), 'longPress'))
       await pressControl(/^Chorus/, 'checkbox')
     })
 

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider'
 import { screen } from '@testing-library/react-native'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
 import {
-  advanceTime, getControl, getPlaybackText, launchScreens, perform, pressButtons, pressControl, queryControl, runAccessibilityAction, saveText
+  advanceTime, getControl, getPlaybackText, launchScreens, performAction, pressButtons, pressControl, queryControl, runAccessibilityAction, saveText
 } from '#test/support/screens.jsx'
 
 const LOW_BITRATE = { bitrate: 8000 }
@@ -45,15 +45,15 @@ describe('a recording with two markers', () => {
   // The order is that of an iPhone, where a pan that starts on the thumb cancels the slider's own tracking.
   test('the playhead follows a drag whose first touch was cancelled', async () => {
     const slider = screen.UNSAFE_getByType(Slider)
-    await perform(() => slider.props.onSlidingStart(0))
-    await perform(() => slider.props.onSlidingComplete(0))
-    await perform(() => slider.props.onValueChange(0.5))
+    await performAction(() => slider.props.onSlidingStart(0))
+    await performAction(() => slider.props.onSlidingComplete(0))
+    await performAction(() => slider.props.onValueChange(0.5))
     expect(getPlaybackText()).toBe('00:32 of 01:04')
   })
 
   test('a covered Player keeps its own position while another one plays', async () => {
     await pressButtons('Forward 15 seconds')
-    await perform(device.audio.pressShortcut)
+    await performAction(device.audio.pressShortcut)
     await advanceTime(3000)
     await pressButtons('Stop')
     const scrubbers = screen.getAllByLabelText('Playback position', { includeHiddenElements: true })

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import {
-  advanceTime, getControl, getPlaybackText, launchScreens, perform, pressBack, pressButtons, pressControl, saveText, selectRows
+  advanceTime, getControl, getPlaybackText, launchScreens, performAction, pressBack, pressButtons, pressControl, saveText, selectRows
 } from '#test/support/screens.jsx'
 
 describe.each(['ios', 'android'])('on %s', platform => {
@@ -66,7 +66,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
   })
 
   test('a double tap on Record and on Stop makes one recording', async () => {
-    const pressTwice = control => perform(() => [control, control].forEach(element => fireEvent.press(element)))
+    const pressTwice = control => performAction(() => [control, control].forEach(element => fireEvent.press(element)))
     await pressTwice(getControl('Record'))
     await advanceTime(2000)
     await pressTwice(getControl('Stop'))
@@ -118,7 +118,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
 
   test('a call pauses the Recorder, which says why', async () => {
     await recordSeconds(2)
-    await perform(device.audio.startCall)
+    await performAction(device.audio.startCall)
     expect(screen.getByText(/Paused by a phone call/)).toBeOnTheScreen()
   })
 
@@ -129,12 +129,12 @@ describe.each(['ios', 'android'])('on %s', platform => {
   })
 
   test('the Library names the next input', async () => {
-    await perform(device.audio.connectInput)
+    await performAction(device.audio.connectInput)
     expect(screen.getByText('Bluetooth')).toBeOnTheScreen()
   })
 
   test('one tap switches from a hands-free headset to the built-in microphone', async () => {
-    await perform(device.audio.connectInput)
+    await performAction(device.audio.connectInput)
     await recordSeconds(2)
     await pressButtons('Use built-in mic')
     expect(screen.getByText(/^Built-in microphone/)).toBeOnTheScreen()
@@ -164,7 +164,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
 
   test('the shortcut opens the Recorder from another screen', async () => {
     await pressButtons('Settings')
-    await perform(device.audio.pressShortcut)
+    await performAction(device.audio.pressShortcut)
     expect(getControl('Recording', 'heading')).toBeOnTheScreen()
   })
 
@@ -232,8 +232,8 @@ describe('Android’s back button', () => {
 test('3,614,000 ms reads 1:00:14 in the timer', async () => {
   const { device } = await launchScreens()
   await pressButtons('Record')
-  await perform(() => device.app.setState('background'))
+  await performAction(() => device.app.setState('background'))
   await advanceTime(3_614_000)
-  await perform(() => device.app.setState('active'))
+  await performAction(() => device.app.setState('active'))
   expect(screen.getByText('1:00:14')).toBeOnTheScreen()
 })

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
-import { getControl, launchScreens, perform, pressBack, pressButtons, runAccessibilityAction, typeText } from '#test/support/screens.jsx'
+import { getControl, launchScreens, performAction, pressBack, pressButtons, runAccessibilityAction, typeText } from '#test/support/screens.jsx'
 
 let device
 
@@ -20,7 +20,7 @@ test('a sheet without a text field hides the search keyboard', async () => {
 
 test('the shortcut closes an open sheet', async () => {
   await runRowAction('rename')
-  await perform(device.audio.pressShortcut)
+  await performAction(device.audio.pressShortcut)
   expect(getControl('Recording', 'heading')).toBeOnTheScreen()
 })
 
@@ -28,7 +28,7 @@ describe('the shortcut over a sheet with unsaved text', () => {
   beforeEach(async () => {
     await runRowAction('rename')
     await typeText('Name', 'Seminar')
-    await perform(device.audio.pressShortcut)
+    await performAction(device.audio.pressShortcut)
   })
 
   test('it keeps the text', () => {
