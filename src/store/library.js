@@ -87,7 +87,11 @@ export const refreshRows = recordingIds => updateRows(({ status, rows, cursor },
 
   const changedIds = new Set(recordingIds)
   const changedRows = listRows({ recordingIds }).filter(row => !cursor || row.id === cursor.id || compareRows(row, cursor) < 0)
-  const mergedRows = [...rows.filter(row => !changedIds.has(row.id)), ...changedRows].sort(compareRows)
+  const keptRows = rows.filter(row => !changedIds.has(row.id))
+  // A change to a recording that is not listed, such as a marker during capture, must not rebuild the list.
+  if (changedRows.length === 0 && keptRows.length === rows.length) return { rows, cursor }
+
+  const mergedRows = [...keptRows, ...changedRows].sort(compareRows)
   // An empty list never reaches its end, so it would not request the next page.
   return mergedRows.length === 0 && cursor ? readPage(listRows, {}) : { rows: mergedRows, cursor }
 })

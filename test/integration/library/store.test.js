@@ -37,6 +37,12 @@ test('a change beyond the loaded pages adds no row', () => {
   expect(listLoadedIds()).toEqual(recordingIds.slice(0, PAGE_SIZE))
 })
 
+test('a marker in a recording that is not listed keeps the same rows', () => {
+  const rowsBefore = getLibrary().rows
+  services.markers.addMarker({ recordingId: seedRecording(services, { status: 'capturing' }).id, positionMs: 0 })
+  expect(getLibrary().rows).toBe(rowsBefore)
+})
+
 test('deleting every loaded row loads the next page', async () => {
   await services.recordings.deleteRecordings(recordingIds.slice(0, PAGE_SIZE))
   expect(listLoadedIds()).toEqual(recordingIds.slice(PAGE_SIZE, 2 * PAGE_SIZE))
