@@ -10,7 +10,6 @@ export function useAddMarker (service) {
 
   return () => runAction(async () => {
     const result = await service.addMarker()
-    if (!result) return
     const time = formatDuration(result.marker.positionMs)
     if (result.isMerged) showToast(`There is already a marker at ${time}.`)
     else systemUi.announce(`${result.marker.label} added at ${time}`)

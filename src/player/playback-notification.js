@@ -1,4 +1,4 @@
-const SKIP_MS = 15_000
+import { SKIP_MS } from './transport.js'
 
 const BACK_ACTION = { id: 'playback-back', title: 'Back 15 s' }
 const FORWARD_ACTION = { id: 'playback-forward', title: 'Forward 15 s' }

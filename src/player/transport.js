@@ -2,6 +2,8 @@ import { clamp } from '#src/common/math.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
 import { createAudioOutput, createPlaybackError } from './audio-output.js'
 
+export const SKIP_MS = 15_000
+
 // iOS ends playback this far before the end of the file, so a later position is not playable.
 const END_MARGIN_MS = 100
 

@@ -2,6 +2,7 @@
 
 import { createObservableState } from '#src/common/observable-state.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
+import { createSingleFlight } from '#src/common/single-flight.js'
 import { UserError } from '#src/common/user-error.js'
 import { clearDriveState } from '#src/database/drive-state.js'
 import { updateSettings } from '#src/database/settings.js'
@@ -12,7 +13,6 @@ export function createDriveAccount ({ driveClient, jobStore, handlers, settings,
   const enqueue = createSerialQueue()
   const listHeldJobs = () => jobStore.listJobs().filter(job => job.needsConfirmation)
   const { getState, setState, subscribe } = createObservableState({ ...readConnection(), heldJobCount: listHeldJobs().length })
-  let pendingConnect = null
 
   // An e-mail address without a connection means that the connection was lost, not ended by the user.
   function readConnection () {
@@ -64,10 +64,7 @@ export function createDriveAccount ({ driveClient, jobStore, handlers, settings,
   }
 
   /** Resolves with false if the user cancelled. A second call during a sign-in joins the first. */
-  function connect () {
-    pendingConnect ??= enqueue(connectAccount).finally(() => { pendingConnect = null })
-    return pendingConnect
-  }
+  const connect = createSingleFlight(() => enqueue(connectAccount))
 
   /** Ends the connection unless the keychain holds the tokens of the account that the database names. */
   async function verifyCredentials () {

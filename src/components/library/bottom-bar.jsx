@@ -30,7 +30,7 @@ function RecordControls () {
 
   async function startRecording () {
     try {
-      await recorder.start({ categoryId: categoryId ?? undefined })
+      await recorder.start({ categoryId })
     } catch (error) {
       if (error.code !== 'microphoneDenied') throw error
       showSheet(<MicrophoneSheet />)

@@ -12,13 +12,13 @@ import { FLAG_HEIGHT, MarkerFlags } from '#src/components/waveform/marker-flags.
 import { Playhead, PLAYHEAD_HANDLE_SIZE } from '#src/components/waveform/playhead.jsx'
 import { useAction } from '#src/hooks/use-action.js'
 import { useServices } from '#src/hooks/use-services.js'
+import { SKIP_MS } from '#src/player/transport.js'
 import { selectPlayerState, selectPositionMs } from '#src/store/selectors.js'
 import { spacing } from '#src/styles/spacing.js'
 import { Adjustable } from './adjustable.jsx'
 import { LoopOverlay } from './loop-overlay.jsx'
 import { BAR_PITCH, PlayerWaveform } from './player-waveform.jsx'
 import { SliderOverlay } from './slider-overlay.jsx'
-import { SKIP_MS } from './transport-controls.jsx'
 import { followPlayhead } from './viewport.js'
 
 const HEIGHT = 112

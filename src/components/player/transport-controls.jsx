@@ -6,9 +6,8 @@ import { Touchable } from '#src/components/common/touchable.jsx'
 import { useAction } from '#src/hooks/use-action.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { useTheme } from '#src/hooks/use-theme.js'
+import { SKIP_MS } from '#src/player/transport.js'
 import { usePlayToggle } from './use-play-toggle.js'
-
-export const SKIP_MS = 15_000
 
 export function TransportControls ({ hasMarkers }) {
   const { colors } = useTheme()
