@@ -111,6 +111,9 @@ export async function startHeldUpload (app, server, fields) {
 
 export const getRecordingRow = ({ context }, { id }) => context.recordings.getRecording(id)
 
+/** What listDrivePaths returns after one upload of a recording with the default name and category. */
+export const LECTURE_PATHS = ['Voice Recordings > Work > Lecture.m4a', 'Voice Recordings > Work > Lecture.markers.txt']
+
 /** Returns the path of each file outside the trash, such as 'Voice Recordings > Work > Lecture.m4a'. */
 export const listDrivePaths = (server, filter) => server.listFiles(filter).map(file => [...file.folderPath, file.name].join(' > '))
 

@@ -2,12 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { createFakeDevice } from '#test/fakes/device.js'
 import { nodeTransport } from '#test/fakes/node-transport.js'
 import { seedAudioRecording } from '#test/support/audio-recording.js'
-import { listDrivePaths, listSidecarFiles, readSidecarText } from '#test/support/drive-app.js'
+import { LECTURE_PATHS, listDrivePaths, listSidecarFiles, readSidecarText } from '#test/support/drive-app.js'
 import { startTestDriveServer } from '#test/support/drive-server.js'
 import { advanceTime, getControl, launchScreens, performAction, pressButtons, pressControl, saveText } from '#test/support/screens.jsx'
 
 const WAIT_OPTIONS = { timeout: 15_000 }
-const LECTURE_PATHS = ['Voice Recordings > Work > Lecture.m4a', 'Voice Recordings > Work > Lecture.markers.txt']
 
 let device, server
 

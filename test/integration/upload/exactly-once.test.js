@@ -1,10 +1,9 @@
 import {
-  drainQueue, enqueueRecording, isLaterChunk, listAudioFiles, listDrivePaths, MIB, uploadRecording, waitForIdleQueue
+  drainQueue, enqueueRecording, isLaterChunk, listAudioFiles, LECTURE_PATHS, listDrivePaths, MIB, uploadRecording, waitForIdleQueue
 } from '#test/support/drive-app.js'
 import { setUpDriveFixture } from '#test/support/drive-fixture.js'
 
 const fixture = setUpDriveFixture()
-const LECTURE_PATHS = ['Voice Recordings > Work > Lecture.m4a', 'Voice Recordings > Work > Lecture.markers.txt']
 
 let app, server
 

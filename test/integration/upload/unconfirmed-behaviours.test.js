@@ -1,11 +1,10 @@
 // Each variant of the Drive behaviours that Google does not document. The fault schedules mix the remaining ones.
 
-import { drainQueue, enqueueRecording, getRecordingRow, listDrivePaths, uploadRecording, waitForIdleQueue } from '#test/support/drive-app.js'
+import { drainQueue, enqueueRecording, getRecordingRow, LECTURE_PATHS, listDrivePaths, uploadRecording, waitForIdleQueue } from '#test/support/drive-app.js'
 import { setUpDriveFixture } from '#test/support/drive-fixture.js'
 
 const fixture = setUpDriveFixture()
 const STAGES = ['initiation', 'chunk', 'completion']
-const LECTURE_PATHS = ['Voice Recordings > Work > Lecture.m4a', 'Voice Recordings > Work > Lecture.markers.txt']
 
 let app, server
 

@@ -1,10 +1,9 @@
 import {
-  drainQueue, enqueueRecording, getRecordingRow, listAudioFiles, listDrivePaths, listRequests, listSidecarFiles, readSidecarText, seedUploadableRecording, uploadRecording, waitForIdleQueue
+  drainQueue, enqueueRecording, getRecordingRow, listAudioFiles, LECTURE_PATHS, listDrivePaths, listRequests, listSidecarFiles, readSidecarText, seedUploadableRecording, uploadRecording, waitForIdleQueue
 } from '#test/support/drive-app.js'
 import { setUpDriveFixture } from '#test/support/drive-fixture.js'
 
 const fixture = setUpDriveFixture()
-const LECTURE_PATHS = ['Voice Recordings > Work > Lecture.m4a', 'Voice Recordings > Work > Lecture.markers.txt']
 
 let app, server
 
