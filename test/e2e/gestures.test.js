@@ -48,6 +48,24 @@ test('a double tap on Back goes back one screen', async () => {
   expect(await phone.getControl('Settings', 'heading').count()).toBe(1)
 })
 
+test('with Reduce Motion, a new screen accepts taps', async () => {
+  const phone = await launchPhone({ reducedMotion: 'reduce' })
+  await phone.tapControl('Settings')
+  await phone.tapControl('Mono', 'radio')
+  expect(await phone.executeSql('SELECT channels FROM settings')).toEqual([{ channels: 1 }])
+})
+
+test('on a slow phone, a new screen accepts taps', async () => {
+  const phone = await launchPhone()
+  const session = await phone.page.context().newCDPSession(phone.page)
+  await phone.getControl('Settings').waitFor()
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 10 })
+  await phone.tapControl('Settings')
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 1 })
+  await phone.tapControl('Mono', 'radio')
+  expect(await phone.executeSql('SELECT channels FROM settings')).toEqual([{ channels: 1 }])
+})
+
 test('a double tap on a sheet’s button does not reach the screen under it', async () => {
   const phone = await launchWithLibrary()
   await phone.tapControl(/^Lecture/)

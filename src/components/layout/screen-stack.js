@@ -5,7 +5,9 @@ export function createScreenStack (location) {
 }
 
 /** `navigationType` is React Router's: 'PUSH', 'POP' or 'REPLACE'. */
-export function updateScreenStack ({ locations }, location, navigationType) {
+export function updateScreenStack (stack, location, navigationType) {
+  const { locations } = stack
+  if (locations.at(-1).key === location.key) return stack
   if (navigationType === 'PUSH') return { locations: [...locations, location], leavingLocation: null, enteringKey: location.key }
 
   const topIndex = locations.length - 1

@@ -1,7 +1,7 @@
 // React Router renders one location at a time. This keeps the earlier ones mounted under it, so that
 // they keep their scroll position and show during a transition or an edge swipe.
 
-import { memo, useCallback, useEffect, useState } from 'react'
+import { memo, useCallback, useEffect, useLayoutEffect, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useLocation, useNavigate, useNavigationType, useRoutes } from 'react-router-native'
 import { useBackButton } from '#src/hooks/use-back-button.js'
@@ -22,7 +22,9 @@ export function StackNavigator ({ routes, modalPaths }) {
   const [stack, setStack] = useState(() => createScreenStack(location))
   const { locations, leavingLocation, enteringKey } = stack
 
-  if (locations.at(-1).key !== location.key) setStack(updateScreenStack(stack, location, navigationType))
+  // Not an update during render: React can discard that one and apply endSlide to the previous stack,
+  // which would leave TouchBlocker mounted. Queued updates keep their order.
+  useLayoutEffect(() => setStack(current => updateScreenStack(current, location, navigationType)), [location, navigationType])
 
   const goBack = useCallback(() => navigate(-1), [navigate])
   const endSlide = useCallback((locationKey, hasLeft) => setStack(current => endScreenSlide(current, locationKey, hasLeft)), [])
