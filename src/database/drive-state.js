@@ -28,6 +28,11 @@ export function listUploadableRecordings (database, recordingIds) {
     WHERE status = 'ready' ORDER BY ids.key`, [JSON.stringify(recordingIds)])
 }
 
+export function listQueuedIdsWithoutJob (database) {
+  const rows = database.selectAll("SELECT id FROM recordings WHERE upload_state = 'queued' AND id NOT IN (SELECT recording_id FROM transfer_jobs)")
+  return rows.map(row => row.id)
+}
+
 /** Returns the subset of `recordingIds` that has a row of any status. */
 export function selectExistingRecordingIds (database, recordingIds) {
   const rows = database.selectAll(`SELECT id FROM recordings WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(recordingIds)])

@@ -20,7 +20,7 @@ function createClipName (sourceName, startMs) {
 }
 
 export function createClips (context) {
-  const { audioSession, clock, createId, database, events, fileSystem, markers, paths, recordings } = context
+  const { audioSession, clock, createId, database, events, fileSystem, markers, paths, recordings, settings } = context
 
   /** A marker at `endMs` starts the next span, so it is left out unless the recording ends there. */
   function listSpanMarkers (source, { startMs, endMs }) {
@@ -51,7 +51,13 @@ export function createClips (context) {
     throwIfAborted(signal)
 
     markers.importMarkers(clipId, spanMarkers.map(({ positionMs, label }) => ({ positionMs: Math.min(positionMs - startMs, durationMs), label })))
-    recordings.updateRecording(clipId, { status: 'ready', durationMs, sizeBytes, overview: btoa(createOverview(levels)) })
+    recordings.updateRecording(clipId, {
+      status: 'ready',
+      durationMs,
+      sizeBytes,
+      overview: btoa(createOverview(levels)),
+      uploadState: settings.getInitialUploadState()
+    })
   }
 
   /** Resolves with the new recording's id. Rejects with a UserError or an AbortError. */

@@ -35,7 +35,7 @@ function mapPosition (segments, capturePositionMs) {
 }
 
 export function createCaptureSaver (context) {
-  const { database, fileSystem, paths, audioSession, diskSpace, recordings, markers, captureStore, events, createId } = context
+  const { database, fileSystem, paths, audioSession, diskSpace, recordings, markers, settings, captureStore, events, createId } = context
 
   /** Gives the segments their own row, which the user can share or delete, whatever happens to the rest. */
   async function keepUnreadableSegments (recordingId, segments) {
@@ -76,6 +76,7 @@ export function createCaptureSaver (context) {
           ...fields,
           name: partIndex === 0 ? name : `${name} (${partIndex + 1})`,
           createdAt: new Date(Date.parse(createdAt) + startMs).toISOString(),
+          uploadState: settings.getInitialUploadState(),
           categoryId,
           inputType
         })

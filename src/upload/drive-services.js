@@ -27,12 +27,12 @@ export function createDriveServices (context) {
 
   const driveAccount = createDriveAccount({ ...base, handlers })
   const transfers = createTransferQueue({ ...base, handlers, driveAccount })
-  const uploads = createUploads({ ...base, transfers, driveAccount, sidecarUpload })
+  const uploads = createUploads({ ...base, transfers, sidecarUpload })
   startTransferNotification({ ...base, transfers })
 
   async function initialize () {
     await driveAccount.initialize()
-    await runBestEffort('Removing orphaned jobs', uploads.removeOrphanedJobs)
+    await runBestEffort('Repairing the transfer jobs', uploads.repairJobs)
     await runBestEffort('Removing orphaned downloads', () => downloadHandler.removeOrphanedFiles(base.jobStore.listJobs()))
     await transfers.startQueue()
   }

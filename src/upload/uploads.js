@@ -1,13 +1,13 @@
 // Turns the user's upload commands and the auto-upload rules into queue jobs.
 
-import { listUploadableRecordings } from '#src/database/drive-state.js'
+import { listQueuedIdsWithoutJob, listUploadableRecordings } from '#src/database/drive-state.js'
 import { isUploadJob, REQUEUED } from './job-store.js'
 
 const MANUAL = { isAutomatic: false, needsConfirmation: false }
 const RECORDING_JOB = { kind: 'recording' }
 const MARKERS_JOB = { kind: 'markers', sizeBytes: 0 }
 
-export function createUploads ({ jobStore, transfers, driveAccount, playerHold, sidecarUpload, recordings, settings, database, appState, events }) {
+export function createUploads ({ jobStore, transfers, playerHold, sidecarUpload, recordings, settings, database, appState, events }) {
   function addJobs (recordingIds, fields) {
     jobStore.addJobs(listUploadableRecordings(database, recordingIds).map(recording => ({ ...recording, ...fields })))
   }
@@ -38,9 +38,6 @@ export function createUploads ({ jobStore, transfers, driveAccount, playerHold, 
     if (hasOutdatedMarkers(recordingId)) addJobs([recordingId], { ...MARKERS_JOB, overwritesSidecar: overwrite })
   }
 
-  // A lost connection still queues jobs, which continue after Reconnect. A deliberate disconnect does not.
-  const isAutoUploadEnabled = () => driveAccount.getState().email !== null && settings.getSettings().autoUpload
-
   /** An exception would abort the save or marker change that emitted the event. */
   function addAutomaticJob (recordingId, fields) {
     try {
@@ -52,13 +49,13 @@ export function createUploads ({ jobStore, transfers, driveAccount, playerHold, 
   }
 
   events.on('recordingSaved', ({ recordingId, source }) => {
-    if (!isAutoUploadEnabled()) return
+    if (!settings.isAutoUploadEnabled()) return
     if (source !== 'recovery') playerHold.expectPlayer(recordingId)
     addAutomaticJob(recordingId, RECORDING_JOB)
   })
 
   events.on('markersChanged', ({ recordingId }) => {
-    if (isAutoUploadEnabled() && hasOutdatedMarkers(recordingId)) addAutomaticJob(recordingId, MARKERS_JOB)
+    if (settings.isAutoUploadEnabled() && hasOutdatedMarkers(recordingId)) addAutomaticJob(recordingId, MARKERS_JOB)
   })
 
   events.on('recordingsChanged', ({ recordingIds }) => {
@@ -72,10 +69,11 @@ export function createUploads ({ jobStore, transfers, driveAccount, playerHold, 
 
   recordings.addDeletionHook(recordingIds => transfers.cancelJobs(recordingIds.map(jobStore.getJob).filter(Boolean)))
 
-  /** Removes the jobs of recordings whose deletion was interrupted by a process kill. */
-  function removeOrphanedJobs () {
+  /** After a process kill, removes the jobs of partly deleted recordings and adds the missing jobs of saved ones. */
+  function repairJobs () {
     jobStore.removeJobs(jobStore.listJobs().filter(job => isUploadJob(job) && recordings.getRecording(job.recordingId)?.status !== 'ready'))
+    addJobs(listQueuedIdsWithoutJob(database), RECORDING_JOB)
   }
 
-  return { enqueueUploads, hasOutdatedMarkers, updateMarkers, removeOrphanedJobs, setOpenRecordingId: playerHold.setOpenRecordingId }
+  return { enqueueUploads, hasOutdatedMarkers, updateMarkers, repairJobs, setOpenRecordingId: playerHold.setOpenRecordingId }
 }

@@ -10,10 +10,22 @@ const fixture = setUpDriveFixture()
 
 let app
 
-beforeEach(async () => {
-  const device = await createFakeDevice({ platform: 'android', transport: nodeTransport, clock: fixture.clock })
+async function launchApp (device) {
   app = { ...createServices({ ...device.launch(), config: { drive: fixture.server.driveConfig } }), device }
   await app.initialize()
+}
+
+/** Kills the app after a save has committed and before any listener of recordingSaved has run, then relaunches it. */
+async function relaunchAfterCommit (startSave) {
+  await new Promise(resolve => {
+    app.events.all.set('recordingSaved', [() => resolve(app.device.kill())])
+    startSave()
+  })
+  await launchApp(app.device)
+}
+
+beforeEach(async () => {
+  await launchApp(await createFakeDevice({ platform: 'android', transport: nodeTransport, clock: fixture.clock }))
   await app.driveAccount.connect()
   app.settings.updateSettings({ autoUpload: true })
   await app.recorder.start()
@@ -40,4 +52,41 @@ test('Stop in the background uploads under the service that the recording starte
 
   expect(listAudioFiles(fixture.server)).toHaveLength(1)
   expect(app.device.notifications.violations).toEqual([])
+})
+
+test('a recording whose job was lost to a kill is uploaded at the next launch', async () => {
+  await relaunchAfterCommit(() => app.recorder.stop())
+
+  await waitForIdleQueue(app)
+
+  expect(listAudioFiles(fixture.server)).toHaveLength(1)
+})
+
+test('a clip whose job was lost to a kill is uploaded at the next launch', async () => {
+  await app.recorder.stop()
+  const [{ id: recordingId }] = app.recordings.listRows({})
+  await relaunchAfterCommit(() => app.clips.saveClip({ recordingId, startMs: 0, endMs: 1500 }))
+
+  await waitForIdleQueue(app)
+
+  expect(listAudioFiles(fixture.server)).toHaveLength(2)
+})
+
+test('a cancelled job does not return at the next launch', async () => {
+  await app.recorder.stop()
+  const [job] = await waitForIdleQueue(app)
+  await app.transfers.cancel(job.id)
+  app.device.kill()
+
+  await launchApp(app.device)
+
+  expect(app.transfers.getState().jobs).toEqual([])
+})
+
+test('without auto-upload, a kill after the save queues nothing', async () => {
+  app.settings.updateSettings({ autoUpload: false })
+
+  await relaunchAfterCommit(() => app.recorder.stop())
+
+  expect(app.recordings.listRows({})).toMatchObject([{ uploadState: 'none' }])
 })
