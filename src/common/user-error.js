@@ -13,3 +13,8 @@ export class UserError extends Error {
 export function getUserMessage (error, fallbackMessage) {
   return error instanceof UserError ? error.message : fallbackMessage
 }
+
+/** A UserError is an expected outcome, so it is not logged. */
+export function logUnexpectedError (description, error) {
+  if (!(error instanceof UserError)) console.warn(`${description} failed`, error)
+}

@@ -1,13 +1,13 @@
 import { useCallback } from 'react'
 import { useDispatch } from 'react-redux'
-import { getUserMessage, UserError } from '#src/common/user-error.js'
+import { getUserMessage, logUnexpectedError } from '#src/common/user-error.js'
 import { toastShown } from '#src/store/toast.js'
 
 const FALLBACK_MESSAGE = 'That didn’t work. Check that the phone has free space, then try again.'
 
 /** Returns the text to show for `error`, and logs an error that has no user message. */
 export function reportError (error, fallbackMessage = FALLBACK_MESSAGE) {
-  if (!(error instanceof UserError)) console.warn(error)
+  logUnexpectedError('An action', error)
   return getUserMessage(error, fallbackMessage)
 }
 

@@ -8,7 +8,7 @@
 import { runBestEffort } from '#src/common/best-effort.js'
 import { createSerialQueue } from '#src/common/serial-queue.js'
 import { createSingleFlight } from '#src/common/single-flight.js'
-import { UserError } from '#src/common/user-error.js'
+import { logUnexpectedError, UserError } from '#src/common/user-error.js'
 import { createCapture } from './capture.js'
 import { BITRATE } from './formats.js'
 import { createRecorderError, createSaveProblem, describeSaveResult, LIMIT_NOTICES, PROBLEMS } from './messages.js'
@@ -87,7 +87,7 @@ export function createRecorder (context) {
       if (!await checkSpace()) throw createRecorderError('storageFull')
       await microphone.start(capture)
     } catch (error) {
-      if (!(error instanceof UserError)) console.warn('Resuming the recording failed', error)
+      logUnexpectedError('Resuming the recording', error)
       state.setStatus('paused', capture, PROBLEMS[convertToUserError(error, 'resumeFailed').code])
       return
     }

@@ -1,7 +1,7 @@
 // Lists the recordings that are on Drive and not on this phone, and queues the chosen ones. It only reads from Drive.
 
 import { createObservableState } from '#src/common/observable-state.js'
-import { getUserMessage, UserError } from '#src/common/user-error.js'
+import { getUserMessage, logUnexpectedError, UserError } from '#src/common/user-error.js'
 import { getDefaultCategory } from '#src/database/categories.js'
 import { selectExistingRecordingIds } from '#src/database/drive-state.js'
 import { REQUEUED } from '#src/upload/job-store.js'
@@ -43,7 +43,7 @@ export function createRestore ({ driveClient, driveAccount, jobStore, database, 
       setState({ status: 'loaded', items: describeItems() })
     } catch (error) {
       if (signal.aborted) return
-      if (!(error instanceof UserError)) console.warn('Listing Drive recordings failed', error)
+      logUnexpectedError('Listing Drive recordings', error)
       setState({ status: 'failed', errorMessage: getUserMessage(error, 'Couldn’t list the recordings on Drive') })
       await driveAccount.handleRequestError(error)
     }

@@ -1,7 +1,7 @@
 // Runs one attempt of one job, and records its outcome. Going offline, an abort and a suspension use no attempt.
 
 import { createAbortError } from '#src/common/abort.js'
-import { UserError } from '#src/common/user-error.js'
+import { logUnexpectedError } from '#src/common/user-error.js'
 import { createProgressMeter } from './progress-meter.js'
 import { getFailureChanges, getSuspensionChanges } from './retry-policy.js'
 
@@ -52,7 +52,7 @@ export function createJobRunner ({ jobStore, handlers, driveAccount, network, ap
 
   async function recordFailure (startedJob, failure) {
     const { error, signal } = failure
-    if (!signal.aborted && !(error instanceof UserError)) console.warn(`Transfer job ${startedJob.id} failed`, error)
+    if (!signal.aborted) logUnexpectedError(`Transfer job ${startedJob.id}`, error)
     // A request can fail before NetInfo reports the lost connection.
     if (error.code === 'network') await network.refreshConnection()
 
