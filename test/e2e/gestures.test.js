@@ -5,11 +5,11 @@ import { setUpPhoneFixture } from './support/fixture.js'
 const launchPhone = setUpPhoneFixture()
 
 /** "Lecture" is the newest recording, followed by "Take 1" to "Take 120". */
-async function launchWithLibrary () {
+async function launchWithLibrary (options) {
   const { device, context } = await createTestContext()
   await seedAudioRecording(context, { durationMs: 64_000, format: { bitrate: 8000 }, markers: [{ positionMs: 32_000 }] })
   for (let number = 1; number <= 120; number++) seedRecording(context, { name: `Take ${number}`, createdAt: new Date(1e12 - number * 1000).toISOString() })
-  const phone = await launchPhone({ audio: 'synthetic' })
+  const phone = await launchPhone({ audio: 'synthetic', ...options })
   await phone.importDevice(device)
   return phone
 }
@@ -40,14 +40,6 @@ test('a swipe over the categories does not offset the next drag', async () => {
   expect(boxes[0].y).toBeLessThan(boxes[1].y)
 })
 
-test('a double tap on Back goes back one screen', async () => {
-  const phone = await launchPhone()
-  await phone.tapControl('Settings')
-  await phone.tapControl('Upload queue')
-  await phone.getControl('Back').dblclick()
-  expect(await phone.getControl('Settings', 'heading').count()).toBe(1)
-})
-
 test('with Reduce Motion, a new screen accepts taps', async () => {
   const phone = await launchPhone({ reducedMotion: 'reduce' })
   await phone.tapControl('Settings')
@@ -66,12 +58,22 @@ test('on a slow phone, a new screen accepts taps', async () => {
   expect(await phone.executeSql('SELECT channels FROM settings')).toEqual([{ channels: 1 }])
 })
 
-test('a double tap on a sheet’s button does not reach the screen under it', async () => {
-  const phone = await launchWithLibrary()
-  await phone.tapControl(/^Lecture/)
-  await phone.tapControl('Rename')
-  await phone.getControl('Save').dblclick()
-  expect(await phone.executeSql('SELECT id FROM markers')).toHaveLength(1)
+describe.each(['no-preference', 'reduce'])('with reducedMotion %s', reducedMotion => {
+  test('a double tap on Back goes back one screen', async () => {
+    const phone = await launchPhone({ reducedMotion })
+    await phone.tapControl('Settings')
+    await phone.tapControl('Upload queue')
+    await phone.getControl('Back').dblclick()
+    expect(await phone.getControl('Settings', 'heading').count()).toBe(1)
+  })
+
+  test('a double tap on a sheet’s button does not reach the screen under it', async () => {
+    const phone = await launchWithLibrary({ reducedMotion })
+    await phone.tapControl(/^Lecture/)
+    await phone.tapControl('Rename')
+    await phone.getControl('Save').dblclick()
+    expect(await phone.executeSql('SELECT id FROM markers')).toHaveLength(1)
+  })
 })
 
 test('a filter scrolls the list to the top', async () => {

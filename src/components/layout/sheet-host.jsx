@@ -9,6 +9,7 @@ import { useLocation } from 'react-router-native'
 import { useBackButton } from '#src/hooks/use-back-button.js'
 import { CloseSheetContext, SheetPhaseContext, ShowSheetContext } from '#src/hooks/use-sheet.js'
 import { useTheme } from '#src/hooks/use-theme.js'
+import { useTransitionTiming } from '#src/hooks/use-transition-timing.js'
 import { SLIDE_TIMING } from '#src/styles/motion.js'
 import { ToastHost } from './toast-host.jsx'
 import { TouchBlocker } from './touch-blocker.jsx'
@@ -25,14 +26,15 @@ function Scrim ({ isVisible }) {
 
 function SheetSlide ({ sheetKey, isVisible, onSlideEnd, children }) {
   const { height } = useWindowDimensions()
-  // 0 is on screen and 1 is off screen.
+  const timing = useTransitionTiming()
+  // 0 is on screen and 1 is hidden. The slide is too short to move a tall sheet off screen.
   const offset = useSharedValue(1)
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value * height * 0.6 }] }))
+  const slideStyle = useAnimatedStyle(() => ({ opacity: offset.value === 1 ? 0 : 1, transform: [{ translateY: offset.value * height * 0.6 }] }))
 
   useEffect(() => {
     if (!isVisible) Keyboard.dismiss()
-    offset.value = withTiming(isVisible ? 0 : 1, SLIDE_TIMING, () => scheduleOnRN(onSlideEnd, sheetKey, isVisible))
-  }, [offset, sheetKey, isVisible, onSlideEnd])
+    offset.value = withTiming(isVisible ? 0 : 1, timing, () => scheduleOnRN(onSlideEnd, sheetKey, isVisible))
+  }, [offset, timing, sheetKey, isVisible, onSlideEnd])
 
   return <Animated.View aria-hidden={!isVisible} style={[styles.fill, slideStyle]}>{children}</Animated.View>
 }

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets'
 import { ScreenEnteredContext, ScreenFocusContext } from '#src/hooks/use-screen-focus.js'
 import { useTheme } from '#src/hooks/use-theme.js'
+import { useTransitionTiming } from '#src/hooks/use-transition-timing.js'
 import { SLIDE_TIMING } from '#src/styles/motion.js'
 
 const EDGE_WIDTH = 20
@@ -14,12 +15,13 @@ const SWIPE_PROJECTION_SECONDS = 0.2
 export function StackScreen ({ locationKey, isFocused, isEntering, isLeaving, isModal, canSwipeBack, onSwipeBack, onSlideEnd, children }) {
   const { colors } = useTheme()
   const { width, height } = useWindowDimensions()
+  const timing = useTransitionTiming()
   // 0 is on screen and 1 is off screen.
   const offset = useSharedValue(isEntering ? 1 : 0)
 
   useEffect(() => {
-    offset.value = withTiming(isLeaving ? 1 : 0, SLIDE_TIMING, () => scheduleOnRN(onSlideEnd, locationKey, isLeaving))
-  }, [offset, locationKey, isLeaving, onSlideEnd])
+    offset.value = withTiming(isLeaving ? 1 : 0, timing, () => scheduleOnRN(onSlideEnd, locationKey, isLeaving))
+  }, [offset, timing, locationKey, isLeaving, onSlideEnd])
 
   const edgeSwipe = Gesture.Pan()
     .enabled(canSwipeBack)
