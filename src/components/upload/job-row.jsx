@@ -10,7 +10,7 @@ import { useServices } from '#src/hooks/use-services.js'
 import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { spacing } from '#src/styles/spacing.js'
-import { describeJobStatus } from './job-status.js'
+import { describeBackoff, describeJobStatus } from './job-status.js'
 
 const COUNTDOWN_INTERVAL_MS = 1000
 
@@ -28,9 +28,13 @@ export function OverwriteMarkersSheet ({ recordingId }) {
   )
 }
 
+function BackoffCountdown ({ job }) {
+  return <Text variant='secondary' color='textSecondary'>{describeBackoff(job, useCurrentEpochMs(COUNTDOWN_INTERVAL_MS))}</Text>
+}
+
 function JobStatus ({ job }) {
-  const nowEpochMs = useCurrentEpochMs(COUNTDOWN_INTERVAL_MS)
-  return <Text variant='secondary' color={job.state === 'failed' ? 'error' : 'textSecondary'}>{describeJobStatus(job, nowEpochMs)}</Text>
+  if (job.waitReason === 'backoff') return <BackoffCountdown job={job} />
+  return <Text variant='secondary' color={job.state === 'failed' ? 'error' : 'textSecondary'}>{describeJobStatus(job)}</Text>
 }
 
 export const JobRow = memo(function JobRow ({ job }) {

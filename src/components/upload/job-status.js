@@ -10,10 +10,13 @@ export const WAIT_MESSAGES = {
   confirmation: 'Waiting for you to confirm the account'
 }
 
-/** Why a job that is not active waits or failed. */
-export function describeJobStatus ({ state, waitReason, nextAttemptEpochMs, errorMessage, direction, sizeBytes }, nowEpochMs) {
+export function describeBackoff ({ nextAttemptEpochMs }, nowEpochMs) {
+  return `Trying again in ${formatTimeSpan(Math.max(0, nextAttemptEpochMs - nowEpochMs))}`
+}
+
+/** Why a job that is neither active nor in backoff waits or failed. */
+export function describeJobStatus ({ state, waitReason, errorMessage, direction, sizeBytes }) {
   if (state === 'failed') return errorMessage
-  if (waitReason === 'backoff') return `Trying again in ${formatTimeSpan(Math.max(0, nextAttemptEpochMs - nowEpochMs))}`
   if (waitReason) return WAIT_MESSAGES[waitReason]
   return `${direction === 'upload' ? 'Upload' : 'Restore'} · ${sizeBytes > 0 ? formatBytes(sizeBytes) : 'markers'}`
 }
