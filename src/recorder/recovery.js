@@ -38,6 +38,7 @@ export function createRecovery ({ database, fileSystem, paths, audioSession, app
   }
 
   async function recoverCaptures (recordingIds) {
+    setState({ missingBytes: 0, failedCount: 0 })
     const unsavedIds = []
     for (const [index, recordingId] of recordingIds.entries()) {
       const onProgress = fraction => setState({ progress: (index + fraction) / recordingIds.length })

@@ -160,6 +160,14 @@ describe.each(PLATFORMS)('recovery on %s', platform => {
       await expectFrames(app, app.listRecordings()[0])
     })
 
+    test('a retry clears missingBytes while it saves', async () => {
+      const savingStates = []
+      app.recovery.subscribe(state => state.progress !== null && savingStates.push(state))
+      freeBytes(50e6)
+      await app.recovery.retry()
+      expect(savingStates[0]).toMatchObject({ missingBytes: 0 })
+    })
+
     test('returning to the app retries', async () => {
       app.device.app.setState('background')
       freeBytes(50e6)
