@@ -22,7 +22,7 @@ export function RenderErrorPage ({ resetErrorBoundary }) {
     <ErrorPage
       icon='alert-circle-outline'
       title='This screen failed'
-      message='Your recordings are safe, and one in progress is still running.'
+      message='Your recordings are safe. If you were recording, that continues.'
       action={{ label: 'Back to Library', variant: 'primary', onPress: () => resetErrorBoundary() }}
     />
   )
