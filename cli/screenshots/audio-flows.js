@@ -3,6 +3,7 @@
 import { getSpeechLevelDb } from './sample-library.js'
 
 const THREE_HOURS_MS = 3 * 3600_000
+const RECOVERY_WRITE_COUNT = 3
 
 const operateMicrophone = (page, call) => page.evaluate(`preview.device.microphone.${call}`)
 
@@ -85,6 +86,25 @@ export async function captureRecorderProblems (phone) {
   await waitForText(/^3:00/)
   await operateMicrophone(page, 'setCaptureRate(1)')
   await captureScreen('recorder-three-hours')
+}
+
+export async function captureRecovery (phone) {
+  const { captureScreen, page, waitForText, setConditions, relaunch } = phone
+  await recordWithMarkers(phone, [2500])
+  await setConditions({ availableMegabytes: 0 })
+  await relaunch()
+  await waitForText('needs room')
+  await captureScreen('library-recovery-needs-space')
+
+  // The kill holds the screen partway through the recovery.
+  await setConditions({ isInBackground: true, availableMegabytes: 4000 })
+  await page.evaluate(writeCount => {
+    const { device } = globalThis.preview
+    device.killBeforeWrite(device.getWriteCount() + writeCount)
+  }, RECOVERY_WRITE_COUNT)
+  await setConditions({ isInBackground: false })
+  await waitForText('Saving a recording')
+  await captureScreen('library-recovering')
 }
 
 export async function capturePlayer ({ captureScreen, page, importSamples, tapControl }) {

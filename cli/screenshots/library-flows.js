@@ -64,6 +64,16 @@ export async function captureLibrary ({ captureScreen, page, importSamples, getC
   await captureScreen('library-error')
 }
 
+export async function captureRenderError ({ captureScreen, importSamples, tapControl, waitForText, executeSql, consoleErrors }) {
+  await importSamples()
+  await executeSql('ALTER TABLE markers RENAME COLUMN label TO unavailable_label')
+  await tapControl(/^Budget review/)
+  await waitForText('This screen failed')
+  await captureScreen('error-render')
+  // React logs the error that this flow causes.
+  consoleErrors.length = 0
+}
+
 export async function captureCategories ({ captureScreen, importSamples, getControl, tapControl }) {
   await importSamples()
   await tapControl('Categories')
