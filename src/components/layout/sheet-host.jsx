@@ -5,9 +5,8 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { useLocation } from 'react-router-native'
 import { useBackButton } from '#src/hooks/use-back-button.js'
-import { CloseSheetContext, SheetPhaseContext, ShowSheetContext } from '#src/hooks/use-sheet.js'
+import { CloseSheetContext, SheetPhaseContext, ShowSheetContext, UnderSheetContext } from '#src/hooks/use-sheet.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { useTransitionTiming } from '#src/hooks/use-transition-timing.js'
 import { SLIDE_TIMING } from '#src/styles/motion.js'
@@ -39,15 +38,9 @@ function SheetSlide ({ sheetKey, isVisible, onSlideEnd, children }) {
   return <Animated.View aria-hidden={!isVisible} style={[styles.fill, slideStyle]}>{children}</Animated.View>
 }
 
-function BackButtonHandler ({ onPress }) {
-  useBackButton(true, onPress)
-  return null
-}
-
 export function SheetHost ({ children }) {
   const [sheet, setSheet] = useState(null)
   const nextKey = useRef(0)
-  const { key: locationKey } = useLocation()
   const isVisible = sheet !== null && sheet.phase !== 'closing'
   const sheetKey = sheet?.key
 
@@ -59,10 +52,14 @@ export function SheetHost ({ children }) {
     return current.phase === 'opening' ? { ...current, phase: 'open' } : current
   }), [])
 
+  useBackButton(isVisible, closeSheet)
+
   return (
     <ShowSheetContext value={showSheet}>
       {/* Without collapsable, each change of aria-hidden would detach and reattach every screen. */}
-      <View aria-hidden={isVisible} collapsable={false} style={styles.fill}>{children}</View>
+      <View aria-hidden={isVisible} collapsable={false} style={styles.fill}>
+        <UnderSheetContext value={isVisible}>{children}</UnderSheetContext>
+      </View>
       {/* Always mounted, because it does not detect a keyboard that was shown before its mount. */}
       <KeyboardAvoidingView behavior='padding' style={[styles.overlay, !sheet && styles.inert]}>
         {sheet && (
@@ -77,8 +74,6 @@ export function SheetHost ({ children }) {
           </>
         )}
       </KeyboardAvoidingView>
-      {/* The key registers it again after a navigation, so that it stays ahead of the new screen's handler. */}
-      {isVisible && <BackButtonHandler key={locationKey} onPress={closeSheet} />}
       <ToastHost isAtTop={isVisible} />
     </ShowSheetContext>
   )
