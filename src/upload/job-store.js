@@ -1,5 +1,6 @@
 // The transfer jobs, in queue order. Reads come from memory. Each write commits the job rows together with
-// their recordings' uploadState, so a badge always agrees with the queue. A recording has at most one job.
+// their recordings' uploadState, so a badge agrees with the queue. A recording has at most one job.
+// Only a save with auto-upload commits 'queued' ahead of its job; see repairJobs in uploads.js.
 //
 // A job's kind is 'recording' (audio and sidecar), 'markers' (sidecar only) or 'restore'.
 
