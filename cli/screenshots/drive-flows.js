@@ -1,6 +1,17 @@
-// A flow through uploads and Restore, against the local Drive server.
+// Flows through uploads and Restore, against the local Drive server.
 
 import { isLaterChunk, listSidecarFiles } from '#test/support/drive-app.js'
+
+export async function captureBackoff ({ captureScreen, driveServer, importSamples, tapControl, waitForText, signIn }) {
+  await importSamples()
+  driveServer.failNextRequest('initiate', { type: 'error', status: 503 })
+  await tapControl(/^Budget review/)
+  await tapControl('Upload to Drive')
+  await signIn('Connect and upload')
+  await tapControl('Queued')
+  await waitForText('Trying again')
+  await captureScreen('queue-backoff')
+}
 
 export async function captureDrive ({ captureScreen, page, driveServer, importSamples, getControl, tapControl, waitForText, dragControl, signIn, setConditions, executeSql, relaunch }) {
   async function captureQueue (name) {

@@ -61,6 +61,14 @@ describe('connected', () => {
     expect(await waitForControl(/^Lecture.*Failed$/)).toBeOnTheScreen()
   })
 
+  test('the queue counts down to the next attempt', async () => {
+    server.failNextRequest('initiate', { type: 'error', status: 503 })
+    await pressButtons('Upload to Drive', /^(Queued|Uploading)/)
+    await waitForText('Trying again in 30 s')
+    await advanceTime(10_000)
+    expect(screen.getByText('Trying again in 20 s')).toBeOnTheScreen()
+  })
+
   describe('with a full Drive', () => {
     beforeEach(async () => {
       server.setFull(true)
