@@ -4,7 +4,7 @@
 import { rm } from 'node:fs/promises'
 import { parseArgs } from 'node:util'
 import { getMaxFontScale, textVariants } from '#src/styles/typography.js'
-import { openPhone } from '#test/e2e/support/phone.js'
+import { createTestApp } from '#test/e2e/support/test-app.js'
 import { buildPreview } from '#test/e2e/support/preview-server.js'
 import { createUser } from '#test/e2e/support/user.js'
 import * as audioFlows from './screenshots/audio-flows.js'
@@ -15,12 +15,12 @@ import { createSampleDevice } from './screenshots/sample-library.js'
 const OUTPUT_DIRECTORY = 'build/screenshots'
 const ANIMATION_WAIT_MS = 700
 
-const LARGE_PHONE = { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } }
+const LARGE_SCREEN = { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } }
 const VARIANTS = {
-  light: LARGE_PHONE,
-  dark: { ...LARGE_PHONE, colorScheme: 'dark' },
+  light: LARGE_SCREEN,
+  dark: { ...LARGE_SCREEN, colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 }, hasLongNames: true },
-  'large-text': { ...LARGE_PHONE, hasLargeText: true }
+  'large-text': { ...LARGE_SCREEN, hasLargeText: true }
 }
 const FLOWS = { ...libraryFlows, ...audioFlows, ...driveFlows }
 
@@ -31,9 +31,9 @@ const LARGE_TEXT_CSS = Object.entries(textVariants).map(([variant, { fontFamily,
 }).join('\n') + `\ninput { font-size: ${textVariants.body.fontSize * getMaxFontScale('body')}px !important }`
 
 async function runFlow (variantName, flowName, sampleDevice) {
-  const { hasLongNames, hasLargeText, ...phoneOptions } = VARIANTS[variantName]
-  const phone = await openPhone({ ...phoneOptions, audio: 'synthetic', deviceScaleFactor: 2 })
-  const { page } = phone
+  const { hasLongNames, hasLargeText, ...appOptions } = VARIANTS[variantName]
+  const app = await createTestApp({ ...appOptions, audio: 'synthetic', deviceScaleFactor: 2 })
+  const { page } = app
 
   async function captureScreen (name) {
     if (hasLargeText) await page.addStyleTag({ content: LARGE_TEXT_CSS })
@@ -42,9 +42,9 @@ async function runFlow (variantName, flowName, sampleDevice) {
   }
 
   try {
-    await FLOWS[flowName]({ ...phone, ...createUser(phone), captureScreen, importSamples: () => phone.importDevice(sampleDevice) })
+    await FLOWS[flowName]({ ...app, ...createUser(app), captureScreen, importSamples: () => app.importDevice(sampleDevice) })
     // Chromium itself logs each HTTP error status, which the Drive flow causes on purpose.
-    const appErrors = phone.consoleErrors.filter(message => !message.startsWith('Failed to load resource'))
+    const appErrors = app.consoleErrors.filter(message => !message.startsWith('Failed to load resource'))
     if (appErrors.length > 0) throw new Error(`The page logged errors:\n${appErrors.join('\n')}`)
     console.log(`${variantName} ${flowName}: ok`)
   } catch (error) {
@@ -52,7 +52,7 @@ async function runFlow (variantName, flowName, sampleDevice) {
     await captureScreen(`FAILED-${flowName}`)
     process.exitCode = 1
   } finally {
-    await phone.close()
+    await app.close()
   }
 }
 

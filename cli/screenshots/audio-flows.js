@@ -16,9 +16,9 @@ async function recordWithMarkers ({ page, tapControl }, markerDelaysMs) {
   }
 }
 
-export async function captureRecorder (phone) {
-  const { captureScreen, getControl, tapControl, waitForText, setConditions, callPreview } = phone
-  await recordWithMarkers(phone, [700, 900, 3500])
+export async function captureRecorder (app) {
+  const { captureScreen, getControl, tapControl, waitForText, setConditions, callPreview } = app
+  await recordWithMarkers(app, [700, 900, 3500])
   await tapControl('Label Marker 2')
   await getControl('Label', 'textbox').fill('Hiring plan')
   await captureScreen('sheet-marker-label')
@@ -49,10 +49,10 @@ export async function captureRecorder (phone) {
   await captureScreen('player-first-save')
 }
 
-export async function captureRecorderProblems (phone) {
-  const { captureScreen, page, tapControl, waitForText, setConditions, relaunch } = phone
+export async function captureRecorderProblems (app) {
+  const { captureScreen, page, tapControl, waitForText, setConditions, relaunch } = app
   await setConditions({ isHeadsetConnected: true, availableMegabytes: 4000 })
-  await recordWithMarkers(phone, [1500])
+  await recordWithMarkers(app, [1500])
   await captureScreen('recorder-headset')
   await setConditions({ isHeadsetConnected: false, availableMegabytes: 80 })
   await waitForText('Storage is low')
@@ -69,7 +69,7 @@ export async function captureRecorderProblems (phone) {
   await setConditions({ availableMegabytes: 4000 })
   await relaunch()
   await operateMicrophone(page, 'writeGarbage()')
-  await recordWithMarkers(phone, [1500])
+  await recordWithMarkers(app, [1500])
   await tapControl('Stop')
   await waitForText('can’t read')
   await page.getByRole('alert').waitFor({ state: 'detached' })
@@ -77,7 +77,7 @@ export async function captureRecorderProblems (phone) {
 
   // The clock jumps, and the encoder writes only a few frames for that time.
   await operateMicrophone(page, 'writeGarbage(false)')
-  await recordWithMarkers(phone, [500])
+  await recordWithMarkers(app, [500])
   await page.evaluate(offsetMs => {
     const getElapsedMs = performance.now.bind(performance)
     globalThis.preview.device.microphone.setCaptureRate(0.001)
@@ -88,9 +88,9 @@ export async function captureRecorderProblems (phone) {
   await captureScreen('recorder-three-hours')
 }
 
-export async function captureRecovery (phone) {
-  const { captureScreen, page, waitForText, setConditions, relaunch } = phone
-  await recordWithMarkers(phone, [2500])
+export async function captureRecovery (app) {
+  const { captureScreen, page, waitForText, setConditions, relaunch } = app
+  await recordWithMarkers(app, [2500])
   await setConditions({ availableMegabytes: 0 })
   await relaunch()
   await waitForText('needs room')

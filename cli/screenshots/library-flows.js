@@ -1,4 +1,4 @@
-// Flows through the Library, Categories and Settings. Each receives the phone, its user and `captureScreen(name)`.
+// Flows through the Library, Categories and Settings. Each receives the test app, its user and `captureScreen(name)`.
 
 import { DATABASE_NAME } from '#src/database/connection.js'
 import { DATA_DIRECTORY } from '#src/platform/storage-paths.js'

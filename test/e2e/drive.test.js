@@ -1,54 +1,54 @@
 // The real Drive client in Chromium, against the local Drive server.
 
 import { listAudioFiles, listDrivePaths } from '#test/support/drive-app.js'
-import { setUpPhoneFixture } from './support/fixture.js'
+import { setUpAppFixture } from './support/fixture.js'
 
-const launchPhone = setUpPhoneFixture()
+const launchApp = setUpAppFixture()
 
 /** Leaves a connected app on the Player of a new recording. */
 async function recordWhileConnected () {
-  const phone = await launchPhone()
-  await phone.tapControl('Settings')
-  await phone.signIn('Connect')
-  await phone.waitForText('personal@example.com')
-  await phone.tapControl('Back')
-  await phone.tapControl('Record')
-  await phone.waitForElapsedSeconds(2)
-  await phone.tapControl('Marker')
-  return { phone, recording: await phone.stopRecording() }
+  const app = await launchApp()
+  await app.tapControl('Settings')
+  await app.signIn('Connect')
+  await app.waitForText('personal@example.com')
+  await app.tapControl('Back')
+  await app.tapControl('Record')
+  await app.waitForElapsedSeconds(2)
+  await app.tapControl('Marker')
+  return { app, recording: await app.stopRecording() }
 }
 
 test('acceptance 9: the audio and its sidecar arrive in the category’s folder', async () => {
-  const { phone, recording } = await recordWhileConnected()
-  const { release } = phone.driveServer.holdNextRequest('chunk')
-  await phone.tapControl('Upload to Drive')
-  await phone.getControl(/^Uploading/).waitFor()
+  const { app, recording } = await recordWhileConnected()
+  const { release } = app.driveServer.holdNextRequest('chunk')
+  await app.tapControl('Upload to Drive')
+  await app.getControl(/^Uploading/).waitFor()
   release()
-  await phone.getControl('Uploaded').waitFor()
-  expect(listDrivePaths(phone.driveServer)).toEqual(['m4a', 'markers.txt'].map(extension => `Voice Recordings > Work > ${recording.name}.${extension}`))
+  await app.getControl('Uploaded').waitFor()
+  expect(listDrivePaths(app.driveServer)).toEqual(['m4a', 'markers.txt'].map(extension => `Voice Recordings > Work > ${recording.name}.${extension}`))
 })
 
 test('acceptance 10: a job stays queued in flight mode, and then completes', async () => {
-  const { phone, recording } = await recordWhileConnected()
-  await phone.setConditions({ connection: 'none' })
-  await phone.tapControl('Upload to Drive')
-  await phone.getControl('Queued').waitFor()
-  expect(listDrivePaths(phone.driveServer)).toEqual([])
+  const { app, recording } = await recordWhileConnected()
+  await app.setConditions({ connection: 'none' })
+  await app.tapControl('Upload to Drive')
+  await app.getControl('Queued').waitFor()
+  expect(listDrivePaths(app.driveServer)).toEqual([])
 
-  await phone.setConditions({ connection: 'wifi' })
-  await phone.getControl('Uploaded').waitFor()
-  expect(phone.driveServer.readFile(listAudioFiles(phone.driveServer)[0].id).equals(await phone.readFile(recording.file_path))).toBe(true)
+  await app.setConditions({ connection: 'wifi' })
+  await app.getControl('Uploaded').waitFor()
+  expect(app.driveServer.readFile(listAudioFiles(app.driveServer)[0].id).equals(await app.readFile(recording.file_path))).toBe(true)
 })
 
 test('a recording that is uploaded and deleted can be restored and played', async () => {
-  const { phone, recording } = await recordWhileConnected()
-  const originalBytes = await phone.readFile(recording.file_path)
-  await phone.tapControl('Upload to Drive')
-  await phone.getControl('Uploaded').waitFor()
-  for (const name of ['More actions', 'Delete', 'Delete recording', 'Restore from Drive', /^Restore all/]) await phone.tapControl(name)
-  await phone.waitForText('Nothing to restore')
+  const { app, recording } = await recordWhileConnected()
+  const originalBytes = await app.readFile(recording.file_path)
+  await app.tapControl('Upload to Drive')
+  await app.getControl('Uploaded').waitFor()
+  for (const name of ['More actions', 'Delete', 'Delete recording', 'Restore from Drive', /^Restore all/]) await app.tapControl(name)
+  await app.waitForText('Nothing to restore')
 
-  for (const name of ['Back', /^Recording .*1 marker, Uploaded$/, 'Play']) await phone.tapControl(name)
-  await phone.waitForPlayback(speaker => speaker.getPlayedSpans().at(-1)?.endMs > 1000)
-  expect((await phone.readFile(recording.file_path)).equals(originalBytes)).toBe(true)
+  for (const name of ['Back', /^Recording .*1 marker, Uploaded$/, 'Play']) await app.tapControl(name)
+  await app.waitForPlayback(speaker => speaker.getPlayedSpans().at(-1)?.endMs > 1000)
+  expect((await app.readFile(recording.file_path)).equals(originalBytes)).toBe(true)
 })

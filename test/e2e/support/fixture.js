@@ -1,25 +1,25 @@
-import { openPhone } from './phone.js'
+import { createTestApp } from './test-app.js'
 import { createUser } from './user.js'
 
 const TEST_TIMEOUT_MS = 120_000
 
-/** Returns `launchPhone(options)` for the calling file. After each test the phone closes, and must have logged no error. */
-export function setUpPhoneFixture () {
-  let phone
+/** Returns `launchApp(options)` for the calling file. After each test the app closes, and must have logged no error. */
+export function setUpAppFixture () {
+  let app
   jest.setTimeout(TEST_TIMEOUT_MS)
 
   afterEach(async () => {
-    await phone.close()
-    expect(phone.consoleErrors).toEqual([])
+    await app.close()
+    expect(app.consoleErrors).toEqual([])
   })
 
-  return async function launchPhone (options) {
-    phone = await openPhone(options)
-    const user = createUser(phone)
-    const { page } = phone
+  return async function launchApp (options) {
+    app = await createTestApp(options)
+    const user = createUser(app)
+    const { page } = app
 
     return {
-      ...phone,
+      ...app,
       ...user,
 
       /** Waits until the Recorder's timer has reached `seconds`, which must be under a minute. */
@@ -30,7 +30,7 @@ export function setUpPhoneFixture () {
       async stopRecording () {
         await user.tapControl('Stop')
         await user.getControl('Play').waitFor()
-        return (await phone.executeSql('SELECT * FROM recordings'))[0]
+        return (await app.executeSql('SELECT * FROM recordings'))[0]
       },
 
       /** The parts of the file that the browser's audio element has played. */

@@ -3,7 +3,7 @@ const FRAME_MS = 16
 // A finger that lifts sooner after moving starts a fling, and Chromium ignores the tap that ends a fling.
 const FLING_TIMEOUT_MS = 150
 
-/** What a user does on a phone from openPhone. Controls are found by role and accessible name. */
+/** What a user does in an app from createTestApp. Controls are found by role and accessible name. */
 export function createUser ({ page }) {
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true })
   const tapControl = (name, role) => getControl(name, role).tap()

@@ -17,7 +17,7 @@ async function decodeInPage ({ path, sampleRate }) {
   return { channels: audio.numberOfChannels, base64: new Uint8Array(audio.getChannelData(0).slice().buffer).toBase64() }
 }
 
-function createPhoneControls ({ page, url, consoleErrors }) {
+function createAppControls ({ page, url, consoleErrors }) {
   const callPreview = (methodName, ...parameters) => page.evaluate(call => globalThis.preview[call.methodName](...call.parameters), { methodName, parameters })
   const writeDeviceFile = (path, bytes) => callPreview('writeBase64', path, encodeBase64(bytes))
 
@@ -74,7 +74,7 @@ function createPhoneControls ({ page, url, consoleErrors }) {
  * `platform` and `audio` are the URL parameters of dev/browser-device.js. `safeAreaInsets` is `{ top, bottom }`.
  * Other options go to Playwright's newContext, such as `viewport`, `colorScheme` and `deviceScaleFactor`.
  */
-export async function openPhone ({ microphoneWav, platform = 'ios', audio = 'real', safeAreaInsets, ...contextOptions } = {}) {
+export async function createTestApp ({ microphoneWav, platform = 'ios', audio = 'real', safeAreaInsets, ...contextOptions } = {}) {
   const cleanups = []
   const consoleErrors = []
 
@@ -106,7 +106,7 @@ export async function openPhone ({ microphoneWav, platform = 'ios', audio = 'rea
     page.on('console', message => message.type() === 'error' && consoleErrors.push(message.text()))
     if (safeAreaInsets) await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets })
 
-    const { launch, ...controls } = createPhoneControls({ page, consoleErrors, url: `${origin}/?${new URLSearchParams({ platform, audio })}` })
+    const { launch, ...controls } = createAppControls({ page, consoleErrors, url: `${origin}/?${new URLSearchParams({ platform, audio })}` })
     await launch()
     return { page, driveServer, consoleErrors, close, ...controls }
   } catch (error) {
