@@ -27,3 +27,6 @@ export const textVariants = {
   buttonStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18, letterSpacing: 0.3, textTransform: 'uppercase' },
   button: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18, letterSpacing: 0.3, textTransform: 'uppercase' }
 }
+
+/** The height of one line of a text variant at the system's `fontScale`. */
+export const getLineHeight = (variant, fontScale) => textVariants[variant].lineHeight * Math.min(fontScale, getMaxFontScale(variant))

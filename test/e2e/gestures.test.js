@@ -4,7 +4,7 @@ import { setUpAppFixture } from './support/fixture.js'
 
 const launchApp = setUpAppFixture()
 
-/** "Lecture" is the newest recording, followed by "Take 1" to "Take 120". */
+/** "Lecture" is the newest recording, followed by "Take 1" to "Take 120", which have no audio file. */
 async function launchWithLibrary (options) {
   const { device, context } = await createTestContext()
   await seedAudioRecording(context, { durationMs: 64_000, format: { bitrate: 8000 }, markers: [{ positionMs: 32_000 }] })
@@ -104,6 +104,13 @@ test('a later page keeps its scroll position on return from the Player', async (
   await row.tap()
   await app.tapControl('Back')
   expect(await row.boundingBox()).toEqual(boxBefore)
+})
+
+test('a missing file does not change its row’s height', async () => {
+  const app = await launchWithLibrary()
+  const expectedBox = await app.getControl(/^Lecture/).boundingBox()
+  const box = await app.getControl(/^Take 1,.*Audio file missing/).boundingBox()
+  expect(box.height).toBe(expectedBox.height)
 })
 
 test('dragging over the waveform seeks', async () => {

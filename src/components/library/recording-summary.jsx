@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { formatDuration } from '#src/common/format.js'
 import { IconLabel } from '#src/components/common/icon-label.jsx'
 import { Icon } from '#src/components/common/icon.jsx'
@@ -7,10 +7,15 @@ import { Text } from '#src/components/common/text.jsx'
 import { UploadBadge } from '#src/components/upload/upload-badge.jsx'
 import { OverviewWaveform } from '#src/components/waveform/overview-waveform.jsx'
 import { spacing } from '#src/styles/spacing.js'
+import { getLineHeight } from '#src/styles/typography.js'
+
+const WARNING_VARIANT = 'caption'
 
 /** What a Library row shows. */
 export function RecordingSummary ({ row, categoryName, date, isFileMissing }) {
   const markerCount = row.markerPositions.length
+  // isFileMissing arrives after the first render. If it changed the row's height, the list would shift during a scroll.
+  const lastLineHeight = getLineHeight(WARNING_VARIANT, useWindowDimensions().fontScale)
 
   return (
     <View style={styles.summary}>
@@ -30,9 +35,11 @@ export function RecordingSummary ({ row, categoryName, date, isFileMissing }) {
         </Row>
         <UploadBadge recording={row} />
       </Row>
-      {isFileMissing
-        ? <IconLabel icon='file-alert-outline' label='Audio file missing' color='error' />
-        : <OverviewWaveform overview={row.overview} markerPositions={row.markerPositions} durationMs={row.durationMs} />}
+      <View style={[styles.lastLine, { minHeight: lastLineHeight }]}>
+        {isFileMissing
+          ? <IconLabel variant={WARNING_VARIANT} icon='file-alert-outline' label='Audio file missing' color='error' />
+          : <OverviewWaveform overview={row.overview} markerPositions={row.markerPositions} durationMs={row.durationMs} />}
+      </View>
     </View>
   )
 }
@@ -40,6 +47,7 @@ export function RecordingSummary ({ row, categoryName, date, isFileMissing }) {
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 3 },
   name: { flex: 1 },
+  lastLine: { justifyContent: 'center' },
   shrink: { flexShrink: 1 },
   fixed: { flexShrink: 0 }
 })
