@@ -9,6 +9,8 @@ const END_TOLERANCE_MS = 1000
 
 const STALL_TIMEOUT_MS = 2000
 
+const NO_SEEK = { positionMs: 0, monotonicMs: 0, isConfirmed: true }
+
 /**
  * Adapter for react-native-nitro-sound's player. The caller serializes the commands.
  * `onPosition(positionMs)` never receives a position that predates the last seek.
@@ -24,7 +26,7 @@ export function createSoundPlayer ({ createSound, platformName, clock, onPositio
   let isPlaying = false
   let speed = 1
   let reportedPositionMs = 0
-  let lastSeek = { positionMs: 0, monotonicMs: 0, isConfirmed: true }
+  let lastSeek = NO_SEEK
   let stallTimerId = null
   let hasRecentEvent = false
 
@@ -59,7 +61,7 @@ export function createSoundPlayer ({ createSound, platformName, clock, onPositio
     if (!isPlaying || currentPosition >= duration) return
     reportedPositionMs = currentPosition
     if (isStalePosition(currentPosition)) return
-    lastSeek.isConfirmed = true
+    lastSeek = { ...lastSeek, isConfirmed: true }
     // A seek can land on the frame boundary before its target.
     onPosition(Math.round(Math.max(currentPosition, lastSeek.positionMs)))
   }
@@ -90,7 +92,9 @@ export function createSoundPlayer ({ createSound, platformName, clock, onPositio
       // The package cannot load a file without playing it, and rejects a seek before the start.
       await sound.startPlayer(path)
       loadedPath = path
-      await seek(positionMs)
+      lastSeek = NO_SEEK
+      // Playback has already begun, so a seek to 0 would repeat the first milliseconds.
+      if (positionMs > 0) await seek(positionMs)
     }
     reportedPositionMs = positionMs
     setPlaying(true)

@@ -149,7 +149,7 @@ export function createFakeSoundPlayer ({ platform, clock, events, storage, engin
       setPlaybackSpeed (speed) {
         storedSpeed = speed
         if (isIos && playback === null) return `Playback speed set to ${speed}`
-        splitSpan(getPlayback(), () => { playback.speed = speed })
+        if (speed !== getPlayback().speed) splitSpan(playback, () => { playback.speed = speed })
         if (playback.isPlaying) playback.track.play(speed)
         // On Android this starts a paused player, without progress events.
         else if (!isIos) resumePlayback(playback)

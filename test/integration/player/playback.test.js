@@ -55,6 +55,23 @@ describe.each(['ios', 'android'])('on %s', platform => {
       expect(player.getState()).toMatchObject({ status: 'playing', hasStarted: true, positionMs: 5000 })
     })
 
+    test('the first milliseconds play once, although the start resolves after playback has begun', async () => {
+      const wrapSound = sound => ({ startPlayer: path => sound.startPlayer(path).then(() => clock.advance(20)) })
+      const { player, clock, speaker } = await createOpenPlayer({ platform, wrapSound })
+      await player.play()
+      await clock.advance(1000)
+      expect(getPlayedRanges(speaker)).toEqual([[0, 1020]])
+    })
+
+    test('the position of another recording ignores the previous one’s seek', async () => {
+      const { player, context, clock } = await createPlayingPlayer({ platform })
+      await player.seek(20_000)
+      await player.open((await seedAudioRecording(context)).id)
+      await player.play()
+      await clock.advance(1000)
+      expect(player.getPositionMs()).toBe(1000)
+    })
+
     test('playback resumes where it paused', async () => {
       const { player, clock, speaker } = await createPlayingPlayer({ platform })
       await player.pause()
