@@ -17,7 +17,7 @@ export function createServices ({ nativeModules, config, clock }) {
   const context = createContext({ nativeModules, config, clock })
 
   const recorderServices = createRecorderServices({ ...context, beforeStart: () => player.close() })
-  const { recorder, readiness, recovery } = recorderServices
+  const { recorder, startRecording, readiness, recovery } = recorderServices
   const player = createPlayer({ ...context, isRecorderBusy: () => isRecorderBusy(recorder.getState().status) })
   const sharing = createSharing(context)
   const driveServices = createDriveServices({ ...context, recorder })
@@ -37,6 +37,7 @@ export function createServices ({ nativeModules, config, clock }) {
     appVersion: nativeModules.deviceInfo.getVersion(),
     systemUi: createSystemUi(nativeModules),
     recorder,
+    startRecording,
     readiness,
     recovery,
     player,

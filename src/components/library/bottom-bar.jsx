@@ -9,10 +9,7 @@ import { Row } from '#src/components/common/row.jsx'
 import { Text } from '#src/components/common/text.jsx'
 import { Touchable } from '#src/components/common/touchable.jsx'
 import { INPUT_LABELS } from '#src/components/recorder/input-labels.js'
-import { MicrophoneSheet } from '#src/components/recorder/microphone-sheet.jsx'
-import { useAction } from '#src/hooks/use-action.js'
 import { useServices } from '#src/hooks/use-services.js'
-import { useShowSheet } from '#src/hooks/use-sheet.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { selectionChanged } from '#src/store/library.js'
 import { spacing } from '#src/styles/spacing.js'
@@ -21,28 +18,17 @@ import { useRecordingActions } from './use-recording-actions.jsx'
 
 function RecordControls () {
   const { colors } = useTheme()
-  const { recorder } = useServices()
-  const runAction = useAction()
-  const showSheet = useShowSheet()
+  const { startRecording } = useServices()
   const categoryId = useSelector(state => state.library.filter.categoryId)
   const { remainingMs, isSpaceLow, nextInputType } = useSelector(state => state.readiness)
   const inputLabel = INPUT_LABELS[nextInputType]
-
-  async function startRecording () {
-    try {
-      await recorder.start({ categoryId })
-    } catch (error) {
-      if (error.code !== 'microphoneDenied') throw error
-      showSheet(<MicrophoneSheet />)
-    }
-  }
 
   return (
     <Row style={styles.recordControls}>
       <View style={styles.side}>
         {remainingMs !== null && <Text variant='barLabel' color={isSpaceLow ? 'warning' : 'textSecondary'}>{formatTimeSpan(remainingMs)} left</Text>}
       </View>
-      <Touchable aria-label='Record' isFilled style={[styles.ring, { borderColor: colors.text }]} onPress={() => runAction(startRecording, 'Recording couldn’t start. Try again.')}>
+      <Touchable aria-label='Record' isFilled style={[styles.ring, { borderColor: colors.text }]} onPress={() => startRecording({ categoryId })}>
         <View style={[styles.dot, { backgroundColor: colors.accent }]} />
       </Touchable>
       <View style={[styles.side, styles.trailing]}>

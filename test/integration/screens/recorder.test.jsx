@@ -65,6 +65,12 @@ describe.each(['ios', 'android'])('on %s', platform => {
     })
   })
 
+  test('Record without free space says why it cannot start', async () => {
+    device.storage.setAvailableBytes(10e6)
+    await pressButtons('Record')
+    expect(screen.getByText(/^There isn’t enough free space to record/)).toBeOnTheScreen()
+  })
+
   test('a double tap on Record and on Stop makes one recording', async () => {
     const pressTwice = control => performAction(() => [control, control].forEach(element => fireEvent.press(element)))
     await pressTwice(getControl('Record'))
