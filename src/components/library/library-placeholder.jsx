@@ -10,6 +10,10 @@ import { selectCategoryName, selectRecordingCount } from '#src/store/selectors.j
 const BAR_HEIGHTS = [26, 19, 17, 15, 20, 15, 11, 5, 5, 5, 7, 6, 5, 5, 0, 4, 12, 6, 15, 20, 18, 6, 7, 4]
 const BARS_PATH = BAR_HEIGHTS.map((height, index) => `M${3 + index * 6} ${28 - height / 2}v${height}`).join('')
 
+const selectHasUnsavedCapture = ({ recorder, recovery }) => (
+  recorder.status === 'saveFailed' || recovery.progress !== null || recovery.missingBytes > 0 || recovery.failedCount > 0
+)
+
 function WaveformIllustration () {
   const { colors } = useTheme()
   return (
@@ -27,6 +31,7 @@ export function LibraryPlaceholder () {
   const { status, filter, searchText } = useSelector(state => state.library)
   const categoryName = useSelector(state => selectCategoryName(state, filter.categoryId))
   const canRestore = useSelector(state => state.driveAccount.status === 'connected' && selectRecordingCount(state) === 0)
+  const hasUnsavedCapture = useSelector(selectHasUnsavedCapture)
 
   if (status === 'loading') return <LoadingState message='Loading recordings' />
 
@@ -51,6 +56,10 @@ export function LibraryPlaceholder () {
         action={isFiltered && { label: 'Search all recordings', onPress: () => dispatch(setFilter()) }}
       />
     )
+  }
+
+  if (hasUnsavedCapture) {
+    return <EmptyState icon='content-save-outline' title='Not saved yet' message='Your recording appears in the Library once it is saved.' />
   }
 
   return (

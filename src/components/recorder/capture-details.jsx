@@ -9,8 +9,8 @@ import { INPUT_LABELS } from './input-labels.js'
 // The length limit is shown only once it is near. Until then the figure matches the Library's.
 const NEAR_LIMIT_MS = 3_600_000
 
-function selectTimeLeft ({ recorder: { remainingMs, storageRemainingMs } }) {
-  if (remainingMs === null) return ''
+function selectTimeLeft ({ recorder: { status, remainingMs, storageRemainingMs } }) {
+  if (remainingMs === null || status === 'saveFailed') return ''
   return ` · ${formatTimeSpan(remainingMs < NEAR_LIMIT_MS ? remainingMs : storageRemainingMs ?? remainingMs)} left`
 }
 
