@@ -55,3 +55,9 @@ export async function saveText (fieldLabel, text) {
 export const getPlaybackText = () => getControl('Playback position', 'adjustable').props['aria-valuetext']
 
 export const selectRows = sql => currentDevice.database.executeSql(sql)
+
+/** Presses `buttonName`, then advances the clock by `seconds`. The extra 100 ms covers the last partial AAC frame. */
+export async function recordSeconds (seconds, buttonName = 'Record') {
+  await pressButtons(buttonName)
+  await advanceTime(seconds * 1000 + 100)
+}
